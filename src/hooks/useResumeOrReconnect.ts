@@ -1,0 +1,24 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `callback` when the app returns to the foreground or the device regains a connection. */
+export function useResumeOrReconnect(callback: () => unknown): void {
+  useEffect(() => {
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') callback();
+    });
+
+    let wasOffline = false;
+    const unsubscribeFromNetInfo = NetInfo.addEventListener((state) => {
+      const isOffline = state.isConnected === false || state.isInternetReachable === false;
+      if (wasOffline && !isOffline) callback();
+      wasOffline = isOffline;
+    });
+
+    return () => {
+      appStateSubscription.remove();
+      unsubscribeFromNetInfo();
+    };
+  }, [callback]);
+}

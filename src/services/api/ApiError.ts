@@ -1,0 +1,44 @@
+import { isAxiosError } from 'axios';
+
+import { type ApiErrorBody, apiErrorSchema } from '../../../core/schemas/apiError';
+
+/** A failed API request. `message` is fit to show to the user. */
+export class ApiError extends Error {
+  /** The server's error code, or `unreachable`, `timeout`, `bad_response` or `session_changed`. */
+  readonly code: string;
+  readonly field: string | undefined;
+  /** Undefined when no error response arrived. */
+  readonly status: number | undefined;
+
+  constructor({ code, message, field }: ApiErrorBody, status?: number) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.field = field;
+    this.status = status;
+  }
+}
+
+type ClientErrorCode = 'unreachable' | 'timeout' | 'bad_response' | 'session_changed';
+
+const MESSAGES = {
+  unreachable: "Can't reach Ramp Call. Check your connection and try again.",
+  timeout: 'Ramp Call took too long to answer. Try again.',
+  bad_response: 'Something went wrong on our side. Try again in a moment.',
+  session_changed: 'You were signed out before that finished.',
+};
+
+export function createClientError(code: ClientErrorCode, status?: number): ApiError {
+  return new ApiError({ code, message: MESSAGES[code] }, status);
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!isAxiosError(error)) return createClientError('bad_response');
+  if (!error.response) {
+    return createClientError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+  }
+  const { status } = error.response;
+  const body = apiErrorSchema.safeParse(error.response.data);
+  return body.success ? new ApiError(body.data, status) : createClientError('bad_response', status);
+}

@@ -1,0 +1,107 @@
+import * as z from 'zod';
+
+import { setAccount } from './accountStore';
+import { createPersistedStore } from './createPersistedStore';
+import { clearUserData, registerUserStore } from './userData';
+import type { Account } from '../../core/schemas/account';
+import type { Session } from '../../core/schemas/auth';
+import * as accountApi from '../services/api/accountApi';
+import { revokeSession } from '../services/api/authApi';
+import { setApiSession } from '../services/api/client';
+
+const onboardingStepSchema = z.enum(['launch', 'boat']);
+export type OnboardingStep = z.infer<typeof onboardingStepSchema>;
+
+const persistedSessionSchema = z.object({
+  token: z.string().nullable(),
+  /** The user chose to browse without an account. */
+  isVisitor: z.boolean(),
+  onboardingStep: onboardingStepSchema.nullable(),
+  hasAcknowledgedNotice: z.boolean(),
+});
+
+type SessionState = z.infer<typeof persistedSessionSchema> & {
+  /** The server ended the last session with a 401. */
+  hasSessionExpired: boolean;
+};
+
+export type AppFlow = 'welcome' | 'onboarding' | 'main';
+
+export const useSessionStore = createPersistedStore<SessionState>({
+  name: 'session',
+  version: 1,
+  schema: persistedSessionSchema,
+  initialState: {
+    token: null,
+    isVisitor: false,
+    onboardingStep: null,
+    hasAcknowledgedNotice: false,
+    hasSessionExpired: false,
+  },
+  isEssential: true,
+});
+registerUserStore(useSessionStore);
+
+useSessionStore.subscribe(({ token }, previousState) => {
+  if (token === previousState.token) return;
+  setApiSession(token === null ? null : { token, onUnauthorized: expireSession });
+});
+
+export function selectIsSignedIn({ token }: SessionState): boolean {
+  return token !== null;
+}
+
+export function selectAppFlow({ token, isVisitor, onboardingStep }: SessionState): AppFlow {
+  if (token === null && !isVisitor) return 'welcome';
+  return onboardingStep === null ? 'main' : 'onboarding';
+}
+
+/** Loads the account before it signs in, so that no screen sees a session without its boats. */
+export async function startSession({ token }: Session): Promise<void> {
+  const account = await accountApi.fetchAccount(token);
+  // An emailed link can be opened while another session is active.
+  if (selectIsSignedIn(useSessionStore.getState())) signOut();
+
+  setAccount(account);
+  useSessionStore.setState(({ isVisitor }) => ({
+    token,
+    isVisitor: false,
+    // A visitor continues on the screen that asked for the sign-in.
+    onboardingStep: isVisitor ? null : getOnboardingStep(account),
+    hasSessionExpired: false,
+  }));
+}
+
+function getOnboardingStep({ boats, favorites }: Account): OnboardingStep | null {
+  if (boats.length > 0) return null;
+  return favorites.length === 0 ? 'launch' : 'boat';
+}
+
+export function startVisitorSession(): void {
+  useSessionStore.setState({ isVisitor: true, hasSessionExpired: false });
+}
+
+/** Null ends onboarding. */
+export function setOnboardingStep(onboardingStep: OnboardingStep | null): void {
+  useSessionStore.setState({ onboardingStep });
+}
+
+export function acknowledgeNotice(): void {
+  useSessionStore.setState({ hasAcknowledgedNotice: true });
+}
+
+/** Clears the device without waiting for the server, so that it also works offline. */
+export function signOut(): void {
+  revokeSession().catch(() => undefined);
+  clearUserData();
+}
+
+export async function deleteAccount(): Promise<void> {
+  await accountApi.deleteAccount();
+  clearUserData();
+}
+
+function expireSession(): void {
+  clearUserData();
+  useSessionStore.setState({ hasSessionExpired: true });
+}
