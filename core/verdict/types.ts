@@ -1,4 +1,11 @@
-import type { Interval, Observation, Warning, WarningCoverage } from '../schemas/conditions';
+import type { BoatProfile } from '../schemas/boat';
+import type {
+  Conditions,
+  Interval,
+  Observation,
+  Warning,
+  WarningCoverage,
+} from '../schemas/conditions';
 import type { Waterway } from '../schemas/launch';
 import type { Instant } from '../schemas/primitives';
 import type { LimitingFactor, Verdict } from '../schemas/status';
@@ -6,6 +13,14 @@ import type { LimitingFactor, Verdict } from '../schemas/status';
 export type KnownVerdict = Exclude<Verdict, 'unknown'>;
 export type Factor = Exclude<LimitingFactor, 'none'>;
 export type MeasuredFactor = 'wave' | 'gust' | 'wind' | 'visibility';
+
+export interface AssessmentRequest {
+  conditions: Conditions;
+  boat: BoatProfile;
+  now: Instant;
+  /** True when the device is offline or its last refresh failed. Default: false. */
+  hasRefreshFailed?: boolean;
+}
 
 export interface Reading {
   /** Knots, feet or nautical miles. For waves, the local height after `shelterFactor`. */
@@ -26,7 +41,7 @@ export interface WeatherSample {
   time: Instant;
   readings: Readings;
   thunderPercent: number | null;
-  /** The warnings in force on this waterway. */
+  /** The relevant warnings in force on this waterway. */
   warnings: readonly Warning[];
   warningCoverage: WarningCoverage;
 }
@@ -68,6 +83,8 @@ export interface CurrentAssessment extends Assessment {
 /** At most one clock hour, clipped to the current time and to daylight. */
 export interface HourAssessment extends Interval {
   assessment: Assessment;
+  /** False when the hour has neither a wind nor a wave forecast. */
+  hasForecast: boolean;
 }
 
 export interface LaunchWindow extends Interval {
