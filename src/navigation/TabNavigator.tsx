@@ -1,0 +1,16 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from './TabBar';
+import type { TabParamList } from '../routes';
+import { TodayScreen } from '../screens/TodayScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+    </Tab.Navigator>
+  );
+}

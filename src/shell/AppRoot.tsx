@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ConfirmationHost } from './ConfirmationHost';
+import { CrashBoundary } from './CrashBoundary';
+import { FailureScreen } from './FailureScreen';
+import { SystemBars } from './SystemBars';
+import { useStartup } from './useStartup';
+import { useAccountRefresh } from '../hooks/useAccountRefresh';
+import { NavigationProvider } from '../navigation/NavigationProvider';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { usePreferencesStore } from '../store/preferencesStore';
+import { ThemeProvider } from '../theme/ThemeContext';
+import { SheetProvider } from '../ui/SheetProvider';
+import { ToastHost } from '../ui/ToastHost';
+
+/** The native splash screen covers the `loading` status. */
+export function AppRoot(): ReactElement {
+  const { status, retry } = useStartup();
+  const appearance = usePreferencesStore((state) => state.appearance);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider appearance={appearance}>
+          <SystemBars />
+          <CrashBoundary>
+            {status === 'failed' && <FailureScreen kind="bootFailure" onRetry={retry} />}
+            {status === 'ready' && <AppContent />}
+          </CrashBoundary>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent(): ReactElement {
+  useAccountRefresh();
+  return (
+    <NavigationProvider>
+      <SheetProvider>
+        <RootNavigator />
+      </SheetProvider>
+      <ConfirmationHost />
+      <ToastHost />
+    </NavigationProvider>
+  );
+}
