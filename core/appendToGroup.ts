@@ -1,0 +1,6 @@
+/** Appends `item` to the array at `key`, creating the array for a new key. */
+export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
