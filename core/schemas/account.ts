@@ -41,3 +41,10 @@ export const accountUpdateSchema = z.object({
   activeLaunchId: catalogIdSchema.optional(),
 });
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
+
+export const boatListSchema = z.object({ boats: z.array(boatSchema) });
+
+export const pushTokenRequestSchema = z.object({
+  /** Up to 1,024 printable ASCII characters. */
+  pushToken: z.string().regex(/^[ -~]{1,1024}$/, "This device's push token is not valid."),
+});

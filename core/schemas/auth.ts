@@ -4,7 +4,12 @@ import { userSchema } from './account';
 
 const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 const PASSWORD_TOO_LONG_MESSAGE = 'Keep the password to 128 characters.';
-const LINK_MESSAGE = 'This link has expired or was already used. Ask for a new one.';
+const CODE_MESSAGE = 'Enter the 8-digit code from the email.';
+export const INVALID_LINK_MESSAGE = 'This link has expired or was already used. Ask for a new one.';
+
+export const APP_LINK_PREFIX = 'rampcall://';
+/** The same under `APP_LINK_PREFIX` and in the web app. Each takes a `token` query parameter. */
+export const EMAIL_LINK_PATHS = { signIn: 'email-link', passwordReset: 'reset-password' };
 
 const emailSchema = z
   .string(EMAIL_MESSAGE)
@@ -19,9 +24,9 @@ export const newPasswordSchema = z
   .max(128, PASSWORD_TOO_LONG_MESSAGE);
 
 export const emailCodeSchema = z
-  .string()
+  .string(CODE_MESSAGE)
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{8}$/, 'Enter the 8-digit code from the email.');
+  .regex(/^\d{8}$/, CODE_MESSAGE);
 
 export const emailRequestSchema = z.object({ email: emailSchema });
 
@@ -38,7 +43,7 @@ export type Credentials = z.infer<typeof signInSchema>;
 
 /** Proof of access to a mailbox: the token in an emailed link, or the code in the same email. */
 export const emailProofSchema = z.union([
-  z.object({ token: z.string().regex(/^[\w-]{1,128}$/, LINK_MESSAGE) }),
+  z.object({ token: z.string().regex(/^[\w-]{1,128}$/, INVALID_LINK_MESSAGE) }),
   z.object({ email: emailSchema, code: emailCodeSchema }),
 ]);
 export type EmailProof = z.infer<typeof emailProofSchema>;

@@ -1,0 +1,20 @@
+import { type Migration, Migrator } from 'kysely';
+
+import type { Database } from './database';
+import { accountsMigration } from './migrations/accounts';
+import { boatsMigration } from './migrations/boats';
+import { favoritesMigration } from './migrations/favorites';
+
+/** Applied in key order. Append only: a released migration never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+  '0001_accounts': accountsMigration,
+  '0002_boats': boatsMigration,
+  '0003_favorites': favoritesMigration,
+};
+
+/** Safe to call from several servers at once: the migrator holds an advisory lock. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('Cannot migrate the database at DATABASE_URL', { cause: error });
+}

@@ -1,0 +1,87 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+
+import type { FastifyBaseLogger } from 'fastify';
+import {
+  type CronItem,
+  Logger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type RunnerOptions,
+  type Task,
+} from 'graphile-worker';
+
+import { SECOND_MS } from '../../core/time/durations';
+import type { ServerContext } from '../context';
+import { createPool } from '../db/database';
+
+const CONCURRENT_JOB_COUNT = 4;
+const RESTART_DELAY_MS = 2 * SECOND_MS;
+const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' } as const;
+
+export interface TaskDefinition {
+  name: string;
+  run: Task;
+  /** A cron pattern in UTC. Each tick runs on one server. */
+  schedule?: string;
+}
+
+interface JobRunner {
+  /** Waits for running jobs to finish. */
+  stop(): Promise<void>;
+}
+
+function listCronItems(tasks: TaskDefinition[]): CronItem[] {
+  // A failed tick is not retried, because the next tick repeats its work.
+  return tasks.flatMap(({ name, schedule }) =>
+    schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1, jobKey: name } }] : [],
+  );
+}
+
+/** A runner exits when it cannot record a job's result during a database outage of minutes. */
+async function superviseRunner(
+  options: RunnerOptions,
+  signal: AbortSignal,
+  log: FastifyBaseLogger,
+): Promise<void> {
+  const aborted = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await run(options);
+      await Promise.race([runner.promise, aborted.then(() => runner.stop())]);
+    } catch (error) {
+      log.error({ err: error }, 'job runner failed');
+    }
+    await Promise.race([aborted, setTimeout(RESTART_DELAY_MS, undefined, { ref: false })]);
+  }
+}
+
+export async function startJobRunner(
+  { settings, log }: ServerContext,
+  tasks: TaskDefinition[],
+): Promise<JobRunner> {
+  const pool = createPool(settings.databaseUrl, log);
+  const options: RunnerOptions = {
+    pgPool: pool,
+    concurrency: CONCURRENT_JOB_COUNT,
+    logger: new Logger(() => (level, message) => log[PINO_LEVELS[level]](message)),
+    noHandleSignals: true,
+    parsedCronItems: parseCronItems(listCronItems(tasks)),
+    // Only the batched writers retry. Without them, a job that finishes during a database outage
+    // causes an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    taskList: Object.fromEntries(tasks.map((task) => [task.name, task.run])),
+  };
+  await runMigrations(options);
+
+  const controller = new AbortController();
+  const supervision = superviseRunner(options, controller.signal, log);
+  return {
+    async stop() {
+      controller.abort();
+      await supervision;
+      await pool.end();
+    },
+  };
+}
