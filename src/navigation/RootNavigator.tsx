@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from '../routes';
+import { LaunchSearchScreen } from '../screens/LaunchSearchScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -11,6 +12,7 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+      <Stack.Screen name="LaunchSearch" getComponent={() => LaunchSearchScreen} />
     </Stack.Navigator>
   );
 }

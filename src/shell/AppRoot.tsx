@@ -8,6 +8,7 @@ import { FailureScreen } from './FailureScreen';
 import { SystemBars } from './SystemBars';
 import { useStartup } from './useStartup';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
+import { useCatalogSync } from '../hooks/useCatalogSync';
 import { NavigationProvider } from '../navigation/NavigationProvider';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { usePreferencesStore } from '../store/preferencesStore';
@@ -36,6 +37,7 @@ export function AppRoot(): ReactElement {
 
 function AppContent(): ReactElement {
   useAccountRefresh();
+  useCatalogSync();
   return (
     <NavigationProvider>
       <SheetProvider>

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+
+import { useResumeOrReconnect } from './useResumeOrReconnect';
+import { syncCatalog } from '../store/catalogStore';
+
+/** Leaves the network and the JavaScript thread to Today's first paint and refresh. */
+const STARTUP_SYNC_DELAY_MS = 3_000;
+
+/** With inline requires, this indirection keeps the catalog's modules out of the first render. */
+function startSync(): void {
+  void syncCatalog();
+}
+
+/** Keeps the offline copy current, whether or not the user opens Search while online. */
+export function useCatalogSync(): void {
+  useEffect(() => {
+    const timer = setTimeout(startSync, STARTUP_SYNC_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  useResumeOrReconnect(startSync);
+}
