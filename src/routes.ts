@@ -12,13 +12,16 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
-  /** A visitor's sign-in, which returns to the previous screen and then saves `saveLaunchId`. */
+  /** Signing in returns a visitor to the previous screen and saves `saveLaunchId`. */
   SignIn: { saveLaunchId?: string } | undefined;
+  SignUp: undefined;
+  RequestEmailLink: undefined;
+  ForgotPassword: undefined;
   /** Opened by an emailed sign-in link. */
-  EmailLink: { token: string };
+  EmailLink: { token?: string } | undefined;
   /** Opened by an emailed password reset link. */
-  ResetPassword: { token: string };
-  Onboarding: { step?: 'launch' | 'boat' } | undefined;
+  ResetPassword: { token?: string } | undefined;
+  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** With `isOnboarding`, a selection returns to the previous screen instead of opening it. */
   LaunchSearch: { isOnboarding?: boolean } | undefined;

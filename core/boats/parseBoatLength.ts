@@ -1,4 +1,4 @@
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 // Phone keyboards substitute curly quotes and primes for ' and ".
 const FEET_UNIT = String.raw`(?:['’‘′]|-?(?:ft\.?|foot|feet))`;

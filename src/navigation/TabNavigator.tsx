@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from '../routes';
+import { AccountScreen } from '../screens/AccountScreen';
+import { BoatsScreen } from '../screens/BoatsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -11,6 +13,8 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tab.Screen name="Boats" getComponent={() => BoatsScreen} />
+      <Tab.Screen name="Account" getComponent={() => AccountScreen} />
     </Tab.Navigator>
   );
 }

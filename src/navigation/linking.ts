@@ -1,15 +1,19 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import { APP_LINK_PREFIX, EMAIL_LINK_PATHS } from '../../core/schemas/auth';
 import type { RootStackParamList } from '../routes';
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
-  prefixes: ['rampcall://'],
+  prefixes: [APP_LINK_PREFIX],
   config: {
     screens: {
       Welcome: 'welcome',
       SignIn: 'sign-in',
-      EmailLink: 'email-link',
-      ResetPassword: 'reset-password',
+      SignUp: 'sign-up',
+      RequestEmailLink: 'sign-in-by-email',
+      ForgotPassword: 'forgot-password',
+      EmailLink: EMAIL_LINK_PATHS.signIn,
+      ResetPassword: EMAIL_LINK_PATHS.passwordReset,
       Onboarding: 'onboarding',
       Tabs: { screens: { Today: 'today', Map: 'map', Boats: 'boats', Account: 'account' } },
       LaunchSearch: { path: 'search', parse: { isOnboarding: (value) => value === 'true' } },

@@ -1,20 +1,20 @@
 import { loadAsync } from 'expo-font';
 import pTimeout from 'p-timeout';
 
-import { hydrateStores } from '../store/createPersistedStore';
+import { useAccountStore } from '../store/accountStore';
+import { usePreferencesStore } from '../store/preferencesStore';
+import { useSessionStore } from '../store/sessionStore';
 import { FONT_ASSETS } from '../theme/typography';
 
-// Metro evaluates a module on first use. These stores must exist before they are hydrated.
-import '../store/accountStore';
-import '../store/preferencesStore';
-import '../store/sessionStore';
+const PERSISTED_STORES = [useAccountStore, usePreferencesStore, useSessionStore];
 
 const STORAGE_TIMEOUT_MS = 5000;
 const FONT_TIMEOUT_MS = 2000;
 
 /** Loads what the first screen needs from the device. Rejects when storage is unreadable. */
 export async function restoreState(): Promise<void> {
-  await Promise.all([pTimeout(hydrateStores(), { milliseconds: STORAGE_TIMEOUT_MS }), loadFonts()]);
+  const hydration = Promise.all(PERSISTED_STORES.map((store) => store.hydrate()));
+  await Promise.all([pTimeout(hydration, { milliseconds: STORAGE_TIMEOUT_MS }), loadFonts()]);
 }
 
 async function loadFonts(): Promise<void> {

@@ -14,11 +14,14 @@ type PersistedStoreOptions<State> = {
   initialState: State;
   /** Converts the stored JSON of `storedVersion` to the input of `schema`. */
   migrate?: (storedState: unknown, storedVersion: number) => unknown;
-  /** Makes `hydrateStores` reject when the storage read fails. */
+  /** Makes `hydrate` reject when the storage read fails. */
   isEssential?: boolean;
 };
 
-const hydrators: (() => Promise<void>)[] = [];
+type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
+  /** Loads the stored value. It must resolve before the first write to the store. */
+  hydrate: () => Promise<void>;
+};
 
 /** Creates a store that is saved on the device. A stored value that fails `schema` is ignored. */
 export function createPersistedStore<State extends object>({
@@ -28,7 +31,7 @@ export function createPersistedStore<State extends object>({
   initialState,
   migrate = (storedState) => storedState,
   isEssential = false,
-}: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
+}: PersistedStoreOptions<State>): PersistedStore<State> {
   const store = create<State>()(
     persist(() => initialState, {
       name: `ramp-call.${name}`,
@@ -41,16 +44,12 @@ export function createPersistedStore<State extends object>({
     }),
   );
 
-  hydrators.push(async () => {
+  async function hydrate(): Promise<void> {
     await store.persist.rehydrate();
     if (isEssential && !store.persist.hasHydrated()) {
       throw new Error(`Failed to read store "${name}" from device storage.`);
     }
-  });
-  return store;
-}
+  }
 
-/** Loads every persisted store. It must resolve before the first write to any of them. */
-export async function hydrateStores(): Promise<void> {
-  await Promise.all(hydrators.map((hydrate) => hydrate()));
+  return Object.assign(store, { hydrate });
 }

@@ -3,20 +3,20 @@ import * as z from 'zod';
 import { setAccount } from './accountStore';
 import { createPersistedStore } from './createPersistedStore';
 import { clearUserData, registerUserStore } from './userData';
-import type { Account } from '../../core/schemas/account';
 import type { Session } from '../../core/schemas/auth';
 import * as accountApi from '../services/api/accountApi';
 import { revokeSession } from '../services/api/authApi';
 import { setApiSession } from '../services/api/client';
 
-const onboardingStepSchema = z.enum(['launch', 'boat']);
-export type OnboardingStep = z.infer<typeof onboardingStepSchema>;
+export const ONBOARDING_STEPS = ['launch', 'boat'] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 const persistedSessionSchema = z.object({
   token: z.string().nullable(),
   /** The user chose to browse without an account. */
   isVisitor: z.boolean(),
-  onboardingStep: onboardingStepSchema.nullable(),
+  /** The step at which onboarding started. Null outside onboarding. */
+  onboardingStep: z.enum(ONBOARDING_STEPS).nullable(),
   hasAcknowledgedNotice: z.boolean(),
 });
 
@@ -25,7 +25,7 @@ type SessionState = z.infer<typeof persistedSessionSchema> & {
   hasSessionExpired: boolean;
 };
 
-export type AppFlow = 'welcome' | 'onboarding' | 'main';
+type AppFlow = 'welcome' | 'onboarding' | 'main';
 
 export const useSessionStore = createPersistedStore<SessionState>({
   name: 'session',
@@ -67,23 +67,21 @@ export async function startSession({ token }: Session): Promise<void> {
     token,
     isVisitor: false,
     // A visitor continues on the screen that asked for the sign-in.
-    onboardingStep: isVisitor ? null : getOnboardingStep(account),
+    onboardingStep: isVisitor || account.boats.length > 0 ? null : 'launch',
     hasSessionExpired: false,
   }));
-}
-
-function getOnboardingStep({ boats, favorites }: Account): OnboardingStep | null {
-  if (boats.length > 0) return null;
-  return favorites.length === 0 ? 'launch' : 'boat';
 }
 
 export function startVisitorSession(): void {
   useSessionStore.setState({ isVisitor: true, hasSessionExpired: false });
 }
 
-/** Null ends onboarding. */
-export function setOnboardingStep(onboardingStep: OnboardingStep | null): void {
+export function startOnboarding(onboardingStep: OnboardingStep): void {
   useSessionStore.setState({ onboardingStep });
+}
+
+export function finishOnboarding(): void {
+  useSessionStore.setState({ onboardingStep: null });
 }
 
 export function acknowledgeNotice(): void {

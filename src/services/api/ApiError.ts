@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
 
 import { type ApiErrorBody, apiErrorSchema } from '../../../core/schemas/apiError';
+import { translate } from '../../i18n/translate';
 
 /** A failed API request. `message` is fit to show to the user. */
 export class ApiError extends Error {
@@ -21,15 +22,8 @@ export class ApiError extends Error {
 
 type ClientErrorCode = 'unreachable' | 'timeout' | 'bad_response' | 'session_changed';
 
-const MESSAGES = {
-  unreachable: "Can't reach Ramp Call. Check your connection and try again.",
-  timeout: 'Ramp Call took too long to answer. Try again.',
-  bad_response: 'Something went wrong on our side. Try again in a moment.',
-  session_changed: 'You were signed out before that finished.',
-};
-
 export function createClientError(code: ClientErrorCode, status?: number): ApiError {
-  return new ApiError({ code, message: MESSAGES[code] }, status);
+  return new ApiError({ code, message: translate(`apiError.${code}`) }, status);
 }
 
 export function toApiError(error: unknown): ApiError {

@@ -23,6 +23,10 @@ export function setApiBaseUrl(baseUrl: string): void {
   httpClient.defaults.baseURL = baseUrl;
 }
 
+export function getApiUrl(path: string): string {
+  return httpClient.getUri({ url: path });
+}
+
 export function setApiSession(session: ApiSession | null): void {
   currentSession = session;
 }

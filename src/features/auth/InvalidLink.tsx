@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import type { RootStackParamList } from '../../routes';
+import { selectIsSignedIn, useSessionStore } from '../../store/sessionStore';
+import { EmptyState } from '../../ui/EmptyState';
+import { FormScreen } from '../forms/FormScreen';
+
+interface InvalidLinkProps {
+  /** The screen that requests a new link. */
+  requestRoute: 'RequestEmailLink' | 'ForgotPassword';
+}
+
+export function InvalidLink({ requestRoute }: InvalidLinkProps): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const isSignedIn = useSessionStore(selectIsSignedIn);
+  const requestAction = {
+    label: translate('auth.invalidLink.requestNew'),
+    onPress: () => navigation.replace(requestRoute),
+  };
+
+  return (
+    <FormScreen>
+      <EmptyState
+        icon="link-variant-off"
+        title={translate('auth.invalidLink.title')}
+        message={translate('auth.invalidLink.message')}
+        action={isSignedIn ? undefined : requestAction}
+        testID="invalidLink"
+      />
+    </FormScreen>
+  );
+}
