@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import type { ConditionsService } from './conditions/conditionsService';
 import type { Database } from './db/database';
 import type { Settings } from './settings';
 import type { CatalogIndex } from '../core/catalog/catalogIndex';
@@ -16,4 +17,5 @@ export interface ServerContext {
   db: Database;
   log: FastifyBaseLogger;
   catalog: CatalogIndex;
+  conditions: ConditionsService;
 }

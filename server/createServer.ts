@@ -4,6 +4,9 @@ import { registerAuthRoutes } from './accounts/authRoutes';
 import { createExpiryTask } from './accounts/createExpiryTask';
 import { createProofEmailTask } from './accounts/proofDelivery';
 import { registerBoatRoutes } from './boats/boatRoutes';
+import { createFeedStore } from './conditions/cache/feedStore';
+import { createConditionsService } from './conditions/conditionsService';
+import { createPruneTask } from './conditions/createPruneTask';
 import type { Clock, ServerContext } from './context';
 import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
@@ -12,6 +15,7 @@ import type { App } from './http/app';
 import { createHttpApp } from './http/createHttpApp';
 import { registerHealthRoutes } from './http/healthRoutes';
 import { startJobRunner, type TaskDefinition } from './jobs/startJobRunner';
+import { registerCatalogRoutes } from './launches/catalogRoutes';
 import { loadCatalog } from './loadCatalog';
 import type { Settings } from './settings';
 
@@ -33,10 +37,11 @@ function registerRoutes(app: App, context: ServerContext): void {
   registerAccountRoutes(app, context);
   registerBoatRoutes(app, context);
   registerFavoriteRoutes(app, context);
+  registerCatalogRoutes(app, context);
 }
 
 function createTasks(context: ServerContext): TaskDefinition[] {
-  return [createProofEmailTask(context), createExpiryTask(context)];
+  return [createProofEmailTask(context), createExpiryTask(context), createPruneTask(context)];
 }
 
 /** Migrates the database and starts the job runner. The caller starts listening. */
@@ -44,13 +49,16 @@ export async function createServer({ settings, clock }: ServerDependencies): Pro
   const catalog = await loadCatalog(settings.catalogPath);
   const app = await createHttpApp(settings);
   const db = openDatabase(settings.databaseUrl, app.log);
-  const context: ServerContext = { settings, clock, db, log: app.log, catalog };
+  const dependencies = { settings, clock, db, log: app.log, catalog };
+  const conditions = createConditionsService({ ...dependencies, store: createFeedStore(db) });
+  const context: ServerContext = { ...dependencies, conditions };
   registerRoutes(app, context);
 
   await migrateDatabase(db);
   const jobRunner = await startJobRunner(context, createTasks(context));
   app.addHook('onClose', async () => {
     await jobRunner.stop();
+    conditions.close();
     await db.destroy();
   });
   return { app, context };

@@ -3,6 +3,7 @@ import { type Migration, Migrator } from 'kysely';
 import type { Database } from './database';
 import { accountsMigration } from './migrations/accounts';
 import { boatsMigration } from './migrations/boats';
+import { conditionsMigration } from './migrations/conditions';
 import { favoritesMigration } from './migrations/favorites';
 
 /** Applied in key order. Append only: a released migration never changes. */
@@ -10,6 +11,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0001_accounts': accountsMigration,
   '0002_boats': boatsMigration,
   '0003_favorites': favoritesMigration,
+  '0004_conditions': conditionsMigration,
 };
 
 /** Safe to call from several servers at once: the migrator holds an advisory lock. */

@@ -62,6 +62,15 @@ interface FavoritesTable {
   added_at: Date;
 }
 
+interface FeedCacheTable {
+  feed: string;
+  key: string;
+  value_json: string;
+  fetched_at: Date;
+  /** The end of the feed's retention period. */
+  expires_at: Date;
+}
+
 export interface Tables {
   users: UsersTable;
   sessions: SessionsTable;
@@ -69,4 +78,5 @@ export interface Tables {
   auth_attempts: AuthAttemptsTable;
   boats: BoatsTable;
   favorites: FavoritesTable;
+  feed_cache: FeedCacheTable;
 }

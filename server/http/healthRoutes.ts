@@ -1,15 +1,19 @@
-import { sql } from 'kysely';
 import * as z from 'zod';
 
 import type { App } from './app';
 import { HttpError } from './httpError';
+import { listProviderStatuses, providerStatusSchema } from '../conditions/providerStatus';
 import type { ServerContext } from '../context';
 
-const healthSchema = z.object({ status: z.literal('ok') });
+const healthSchema = z.object({
+  status: z.literal('ok'),
+  providers: z.array(providerStatusSchema),
+});
 
-async function checkDatabase({ db }: ServerContext): Promise<void> {
+/** Only the database decides the status: restarting a server does not fix a provider outage. */
+async function checkHealth({ db }: ServerContext): Promise<z.infer<typeof healthSchema>> {
   try {
-    await sql`select 1`.execute(db);
+    return { status: 'ok', providers: await listProviderStatuses(db) };
   } catch {
     throw new HttpError(503, 'database_unavailable', 'The database is not answering.');
   }
@@ -19,9 +23,6 @@ export function registerHealthRoutes(app: App, context: ServerContext): void {
   app.get(
     '/health',
     { config: { access: 'public' }, schema: { response: { 200: healthSchema } } },
-    async () => {
-      await checkDatabase(context);
-      return { status: 'ok' as const };
-    },
+    () => checkHealth(context),
   );
 }
