@@ -16,6 +16,7 @@ import { createHttpApp } from './http/createHttpApp';
 import { registerHealthRoutes } from './http/healthRoutes';
 import { startJobRunner, type TaskDefinition } from './jobs/startJobRunner';
 import { registerCatalogRoutes } from './launches/catalogRoutes';
+import { registerConditionsRoutes } from './launches/conditionsRoutes';
 import { loadCatalog } from './loadCatalog';
 import type { Settings } from './settings';
 
@@ -38,6 +39,7 @@ function registerRoutes(app: App, context: ServerContext): void {
   registerBoatRoutes(app, context);
   registerFavoriteRoutes(app, context);
   registerCatalogRoutes(app, context);
+  registerConditionsRoutes(app, context);
 }
 
 function createTasks(context: ServerContext): TaskDefinition[] {

@@ -1,0 +1,29 @@
+import { constants, crc32, deflateRawSync, gzipSync } from 'node:zlib';
+
+/** The start of a gzip stream, compressed once and completed with any number of suffixes. */
+export interface GzipPrefix {
+  text: string;
+  compressed: Buffer;
+  checksum: number;
+  byteLength: number;
+}
+
+export function createGzipPrefix(text: string): GzipPrefix {
+  return {
+    text,
+    // A sync flush ends on a byte boundary and leaves the stream open for more blocks.
+    compressed: gzipSync(text, { finishFlush: constants.Z_SYNC_FLUSH }),
+    checksum: crc32(text),
+    byteLength: Buffer.byteLength(text),
+  };
+}
+
+/** Returns `prefix.text + suffix` as one gzip member. Phone HTTP clients read only the first. */
+export function finishGzip(prefix: GzipPrefix, suffix: string): Buffer {
+  const suffixBytes = Buffer.from(suffix);
+  // RFC 1952: the CRC-32 and the length of the uncompressed data.
+  const trailer = Buffer.alloc(8);
+  trailer.writeUInt32LE(crc32(suffixBytes, prefix.checksum), 0);
+  trailer.writeUInt32LE(prefix.byteLength + suffixBytes.length, 4);
+  return Buffer.concat([prefix.compressed, deflateRawSync(suffixBytes), trailer]);
+}
