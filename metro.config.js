@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Inline requires defer each screen's modules until its first visit, which shortens cold start.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// The bundled basemap's tile archive and glyphs.
+config.resolver.assetExts.push('pmtiles', 'pbf');
+
+module.exports = config;
