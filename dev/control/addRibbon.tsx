@@ -1,0 +1,41 @@
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { Modal } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { ControlClient } from './controlClient';
+import { ControlPage } from './ControlPage';
+import { Ribbon } from './Ribbon';
+import { refreshConditions, useRefreshStore } from '../../src/store/conditionsStore';
+import { usePreferencesStore } from '../../src/store/preferencesStore';
+import { ThemeProvider } from '../../src/theme/ThemeContext';
+
+/** Returns a root component that shows `App` under the ribbon that opens the control page. */
+export function addRibbon(App: ComponentType, client: ControlClient): ComponentType {
+  return function DevRoot(): ReactElement {
+    const appearance = usePreferencesStore((state) => state.appearance);
+    const [isControlPageOpen, setIsControlPageOpen] = useState(false);
+
+    function closeControlPage(): void {
+      setIsControlPageOpen(false);
+      for (const launchId of useRefreshStore.getState().refreshes.keys()) {
+        void refreshConditions(launchId);
+      }
+    }
+
+    return (
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider appearance={appearance}>
+          <Ribbon onPress={() => setIsControlPageOpen(true)} />
+          <App />
+          <Modal
+            visible={isControlPageOpen}
+            animationType="slide"
+            onRequestClose={closeControlPage}
+          >
+            <ControlPage client={client} onClose={closeControlPage} />
+          </Modal>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    );
+  };
+}

@@ -1,0 +1,15 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+config.resolver.assetExts = appConfig.resolver.assetExts;
+config.watchFolders.push(
+  ...['src', 'core', 'assets'].map((directory) => path.resolve(__dirname, '..', directory)),
+);
+
+module.exports = config;
