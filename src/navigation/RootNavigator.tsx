@@ -8,6 +8,7 @@ import { CreditsScreen } from '../screens/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { EmailLinkScreen } from '../screens/EmailLinkScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { LaunchDetailScreen } from '../screens/LaunchDetailScreen';
 import { LaunchSearchScreen } from '../screens/LaunchSearchScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
       {flow === 'main' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+          <Stack.Screen name="LaunchDetail" getComponent={() => LaunchDetailScreen} />
         </Stack.Group>
       )}
       {flow === 'main' && token !== null && (

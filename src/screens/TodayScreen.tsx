@@ -1,8 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import type { Favorite } from '../../core/schemas/account';
+import { BoatPicker } from '../features/conditions/BoatPicker';
+import { ConditionsContent } from '../features/conditions/ConditionsContent';
+import { ConditionsLayout } from '../features/conditions/ConditionsLayout';
+import { TodayHeader } from '../features/today/TodayHeader';
+import { useLaunchConditions } from '../hooks/useLaunchConditions';
 import { translate } from '../i18n/translate';
+import { selectActiveFavorite, useAccountStore } from '../store/accountStore';
+import { SPACING } from '../theme/tokens';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { MenuRow } from '../ui/MenuRow';
 import { Screen } from '../ui/Screen';
 
 export function TodayScreen(): ReactElement {
-  return <Screen title={translate('shell.tabs.Today')} testID="today.screen" />;
+  const favorite = useAccountStore(selectActiveFavorite);
+  return favorite ? <ActiveLaunch favorite={favorite} /> : <NoLaunch />;
 }
+
+function ActiveLaunch({ favorite }: { favorite: Favorite }): ReactElement {
+  const navigation = useNavigation();
+  const { launchId } = favorite;
+  const launchConditions = useLaunchConditions(launchId);
+  return (
+    <ConditionsLayout
+      launchConditions={launchConditions}
+      controls={
+        <>
+          <TodayHeader favorite={favorite} launchConditions={launchConditions} />
+          <BoatPicker />
+        </>
+      }
+      testID="today.screen"
+    >
+      <ConditionsContent launchConditions={launchConditions} />
+      {launchConditions.snapshot && (
+        <Card style={styles.launchLink}>
+          <MenuRow
+            title={translate('today.launchPage.title')}
+            subtitle={translate('today.launchPage.subtitle')}
+            icon="calendar-week"
+            onPress={() => navigation.navigate('LaunchDetail', { launchId })}
+            testID="today.launchPage"
+          />
+        </Card>
+      )}
+    </ConditionsLayout>
+  );
+}
+
+function NoLaunch(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen title={translate('shell.tabs.Today')} testID="today.screen">
+      <EmptyState
+        icon="map-marker-plus"
+        title={translate('today.empty.title')}
+        message={translate('today.empty.message')}
+        action={{
+          label: translate('today.findLaunch'),
+          onPress: () => navigation.navigate('LaunchSearch'),
+          testID: 'today.empty.action',
+        }}
+        testID="today.empty"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  launchLink: { marginTop: SPACING.md, paddingVertical: SPACING.xs },
+});

@@ -9,6 +9,7 @@ import { SystemBars } from './SystemBars';
 import { useStartup } from './useStartup';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
 import { useCatalogSync } from '../hooks/useCatalogSync';
+import { useClockUpdates } from '../hooks/useClockUpdates';
 import { NavigationProvider } from '../navigation/NavigationProvider';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { usePreferencesStore } from '../store/preferencesStore';
@@ -37,6 +38,7 @@ export function AppRoot(): ReactElement {
 
 function AppContent(): ReactElement {
   useAccountRefresh();
+  useClockUpdates();
   useCatalogSync();
   return (
     <NavigationProvider>

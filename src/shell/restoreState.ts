@@ -2,11 +2,19 @@ import { loadAsync } from 'expo-font';
 import pTimeout from 'p-timeout';
 
 import { useAccountStore } from '../store/accountStore';
+import { updateClock, useClockStore } from '../store/clockStore';
+import { useConditionsStore } from '../store/conditionsStore';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useSessionStore } from '../store/sessionStore';
 import { FONT_ASSETS } from '../theme/typography';
 
-const PERSISTED_STORES = [useAccountStore, usePreferencesStore, useSessionStore];
+const PERSISTED_STORES = [
+  useAccountStore,
+  useClockStore,
+  useConditionsStore,
+  usePreferencesStore,
+  useSessionStore,
+];
 
 const STORAGE_TIMEOUT_MS = 5000;
 const FONT_TIMEOUT_MS = 2000;
@@ -15,6 +23,8 @@ const FONT_TIMEOUT_MS = 2000;
 export async function restoreState(): Promise<void> {
   const hydration = Promise.all(PERSISTED_STORES.map((store) => store.hydrate()));
   await Promise.all([pTimeout(hydration, { milliseconds: STORAGE_TIMEOUT_MS }), loadFonts()]);
+  // The first render must see the cache's present age, not its age when the app last ran.
+  updateClock();
 }
 
 async function loadFonts(): Promise<void> {

@@ -18,14 +18,14 @@ const LABEL_COLORS = {
 export interface ButtonAction {
   label: string;
   onPress: () => void;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
   testID?: string;
 }
 
 interface ButtonProps extends ButtonAction {
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
-  /** Shows a spinner and ignores presses. */
-  isLoading?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -28,6 +28,7 @@ interface ScreenProps {
   isScrollable?: boolean;
   width?: keyof typeof COLUMN_WIDTH;
   refreshControl?: ScrollViewProps['refreshControl'];
+  stickyHeaderIndices?: number[];
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -44,6 +45,7 @@ export function Screen({
   isScrollable = true,
   width = 'regular',
   refreshControl,
+  stickyHeaderIndices,
   contentStyle,
   testID,
 }: ScreenProps): ReactElement {
@@ -73,6 +75,7 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            stickyHeaderIndices={stickyHeaderIndices}
             contentContainerStyle={[column, styles.scrollContent, contentStyle]}
             testID={testID && `${testID}.scroll`}
           >

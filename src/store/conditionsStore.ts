@@ -1,0 +1,106 @@
+import * as z from 'zod';
+import { create } from 'zustand';
+
+import { useAccountStore } from './accountStore';
+import { type ClockReading, clockReadingSchema, getElapsedMs, updateClock } from './clockStore';
+import { createPersistedStore } from './createPersistedStore';
+import { registerUserStore } from './userData';
+import { MINUTE_MS, SECOND_MS } from '../../core/time/durations';
+import { ApiError, toApiError } from '../services/api/ApiError';
+import { completeConditionsSchema, fetchConditions } from '../services/api/conditionsApi';
+
+const MAX_CACHED_LAUNCH_COUNT = 8;
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+
+const cacheEntrySchema = z.object({
+  conditions: completeConditionsSchema,
+  /** Taken before the request, so that a delayed response never appears newer than it is. */
+  requestedAt: clockReadingSchema,
+});
+type CacheEntry = z.infer<typeof cacheEntrySchema>;
+
+/** `entries` is ordered newest first. */
+export const useConditionsStore = createPersistedStore<{ entries: CacheEntry[] }>({
+  name: 'conditions',
+  version: 1,
+  schema: z.object({ entries: z.array(cacheEntrySchema) }),
+  initialState: { entries: [] },
+});
+registerUserStore(useConditionsStore);
+
+/** Resolves to the request's error, or to null on success. Never rejects. */
+export type RefreshResult = Promise<ApiError | null>;
+
+interface Refresh {
+  requestedAt: ClockReading;
+  pendingRequest: RefreshResult | null;
+  /** The outcome of the last completed request. */
+  error: ApiError | null;
+}
+
+/** The latest refresh of each launch, by launch id. */
+export const useRefreshStore = create<{ refreshes: ReadonlyMap<string, Refresh> }>(() => ({
+  refreshes: new Map(),
+}));
+registerUserStore(useRefreshStore);
+
+function getRefresh(launchId: string): Refresh | undefined {
+  return useRefreshStore.getState().refreshes.get(launchId);
+}
+
+function setRefresh(launchId: string, refresh: Refresh): void {
+  useRefreshStore.setState(({ refreshes }) => ({
+    refreshes: new Map(refreshes).set(launchId, refresh),
+  }));
+}
+
+function isFavorite({ conditions }: CacheEntry): boolean {
+  const { favorites } = useAccountStore.getState();
+  return favorites.some(({ launchId }) => launchId === conditions.launch.id);
+}
+
+/** When the cache is full, evicts the oldest launch that is not a favorite, else the oldest. */
+function addCacheEntry(newEntry: CacheEntry): void {
+  const otherEntries = useConditionsStore
+    .getState()
+    .entries.filter(({ conditions }) => conditions.launch.id !== newEntry.conditions.launch.id);
+  const evictedEntry =
+    otherEntries.length < MAX_CACHED_LAUNCH_COUNT
+      ? undefined
+      : (otherEntries.findLast((entry) => !isFavorite(entry)) ?? otherEntries.at(-1));
+  useConditionsStore.setState({
+    entries: [newEntry, ...otherEntries.filter((entry) => entry !== evictedEntry)],
+  });
+}
+
+async function loadConditions(launchId: string, requestedAt: ClockReading): RefreshResult {
+  const response = await fetchConditions(launchId).catch(toApiError);
+  const wasCleared = getRefresh(launchId)?.requestedAt !== requestedAt;
+  // The user signed out during the request.
+  if (wasCleared) return null;
+
+  const hasFailed = response instanceof ApiError;
+  if (!hasFailed) addCacheEntry({ conditions: response, requestedAt });
+  const error = hasFailed ? response : null;
+  setRefresh(launchId, { requestedAt, pendingRequest: null, error });
+  return error;
+}
+
+/** Concurrent calls for one launch share a request. */
+export function refreshConditions(launchId: string): RefreshResult {
+  const previous = getRefresh(launchId);
+  if (previous?.pendingRequest) return previous.pendingRequest;
+
+  const requestedAt = updateClock();
+  const pendingRequest = loadConditions(launchId, requestedAt);
+  setRefresh(launchId, { requestedAt, pendingRequest, error: previous?.error ?? null });
+  return pendingRequest;
+}
+
+/** True when a completed `refresh` is old enough to repeat. */
+export function isRefreshDue(refresh: Refresh | undefined, clock: ClockReading): boolean {
+  if (!refresh || refresh.pendingRequest) return false;
+  const elapsedMs = getElapsedMs(refresh.requestedAt, clock) ?? Infinity;
+  return elapsedMs >= (refresh.error ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS);
+}
