@@ -1,19 +1,10 @@
 import type { Boat } from '../schemas/boat';
-import type { Conditions, TideEvent, Tides } from '../schemas/conditions';
-import type { Instant } from '../schemas/primitives';
 import type { Verdict } from '../schemas/status';
 import type { Factor, KnownVerdict, MeasuredFactor, WaterwayAssessment } from '../verdict/types';
+import type { VoiceRequest } from '../voice/types';
 
-export interface ReportRequest {
-  conditions: Conditions;
+export interface ReportRequest extends VoiceRequest {
   boat: Boat;
-  now: Instant;
-  /** The user's remaining boats. Default: none. */
-  otherBoats?: readonly Boat[];
-  /** True when the device is offline or its last refresh failed. Default: false. */
-  hasRefreshFailed?: boolean;
-  /** Default: false. */
-  uses24HourClock?: boolean;
 }
 
 export interface Headline {
@@ -43,13 +34,6 @@ export interface WaterwayReport extends WaterwayAssessment {
   /** Unitless figures, rounded so that none contradicts the verdict. Null without a reading. */
   figures: Record<MeasuredFactor, string | null>;
   windowSummary: WindowSummary;
-}
-
-export interface TideSummary {
-  status: Tides['status'];
-  trend: 'rising' | 'falling' | 'slack' | null;
-  nextHigh: TideEvent | null;
-  nextLow: TideEvent | null;
 }
 
 export interface TodayReport {

@@ -1,0 +1,164 @@
+import type { OverviewTraits } from '../headline/traits';
+import type { Phrasebook } from '../phrasebook';
+
+/** The headline's sentence on where the boat can and cannot go now. */
+export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
+  overview: [
+    {
+      when: { verdict: 'go', isPlural: true },
+      variants: ['{waterwayCount} waterways [look|looked] good [right now|at last check]'],
+    },
+    {
+      when: { verdict: 'go' },
+      variants: ['{waterways} [looks|looked] good for your {hull} [right now|at last check]'],
+    },
+    { when: { verdict: 'unknown' }, variants: ['{unknown}'] },
+    {
+      when: { subject: 'others' },
+      variants: ['{avoidOthers}{otherBoatNote}{cautionNote}{unknownNote}'],
+    },
+    { variants: ['{homeState}{alternative}{otherBoatNote}{unknownNote}'] },
+  ],
+  unknown: [
+    {
+      when: { subject: 'others' },
+      variants: ["we can't read {waterways} right now, so don't count on {them}"],
+    },
+    { when: { subject: 'home' }, variants: ["we can't read {waterways} right now{alternative}"] },
+    {
+      when: { topic: 'expired' },
+      variants: ['the last readings are too old to trust, so refresh before you go'],
+    },
+    {
+      variants: ['no wind or wave readings are coming in, so look for yourself before you launch'],
+    },
+  ],
+  avoidOthers: [
+    {
+      when: { topic: ['warnings_unchecked', 'retired_zone'] },
+      variants: ["take care on {waterways}, where we couldn't check for warnings"],
+    },
+    {
+      when: { topic: 'no_wind' },
+      variants: ['take care on {waterways}, where we have no wind reading'],
+    },
+    { when: { verdict: 'caution', topic: 'none' }, variants: ['take care on {waterways}'] },
+    { when: { verdict: 'caution' }, variants: ['take care on {waterways}: {theyAre} {state}'] },
+    { when: { topic: 'none' }, variants: ['keep your {hull} off {waterways}'] },
+    { when: { isOutside: true }, variants: ['stay inside: {waterways} {are} {state}'] },
+    { variants: ['stay off {waterways}: {theyAre} {state}'] },
+  ],
+  homeState: [
+    {
+      when: { topic: ['warnings_unchecked', 'retired_zone'], subject: 'all' },
+      variants: [
+        "we couldn't check for marine warnings, so listen to NOAA Weather Radio before you launch",
+      ],
+    },
+    {
+      when: { topic: ['warnings_unchecked', 'retired_zone'] },
+      variants: ["we couldn't check for warnings on {waterways}"],
+    },
+    {
+      when: { topic: 'no_wind', subject: 'all' },
+      variants: ['we have no wind reading, so size it up yourself before you launch'],
+    },
+    { when: { topic: 'no_wind' }, variants: ['we have no wind reading for {waterways}'] },
+    { when: { subject: 'home' }, variants: ['{waterways} {are} {state}'] },
+    {
+      when: { topic: 'warning', verdict: 'nogo' },
+      variants: ['stay ashore: a(n) {warning} is in effect'],
+    },
+    {
+      when: { topic: 'warning' },
+      variants: ['a(n) {warning} is in effect, so stay close if you go'],
+    },
+    {
+      when: { topic: 'thunder', verdict: 'nogo' },
+      variants: ['stay ashore: thunderstorms [are|were] likely {timeOfDay}'],
+    },
+    {
+      when: { topic: 'thunder' },
+      variants: ['thunderstorms [are|were] possible {timeOfDay}, so stay close if you go'],
+    },
+    {
+      when: { topic: 'visibility', verdict: 'nogo' },
+      variants: ["you [can't|couldn't] see far enough to run a boat {timeOfDay}"],
+    },
+    { when: { topic: 'visibility' }, variants: ['visibility [is|was] poor {timeOfDay}'] },
+    {
+      when: { verdict: 'nogo', isDayLost: true },
+      variants: ['today [is|looked like] no day for your {hull}'],
+    },
+    {
+      when: { verdict: 'nogo', topic: 'none' },
+      variants: ["[there's|there was] nowhere to take your {hull} {timeOfDay}"],
+    },
+    {
+      when: { topic: 'none' },
+      variants: ['{waterwayCount} waterways [call|called] for care {timeOfDay}'],
+    },
+    { variants: ["[it's|it was] {state} {timeOfDay}"] },
+  ],
+  state: [
+    { when: { topic: 'warning' }, variants: ['under a(n) {warning}'] },
+    { when: { topic: 'thunder', verdict: 'nogo' }, variants: ['in line for thunderstorms'] },
+    { when: { topic: 'thunder' }, variants: ['at risk of thunderstorms'] },
+    { when: { topic: 'visibility', verdict: 'nogo' }, variants: ['down to almost no visibility'] },
+    { when: { topic: 'visibility' }, variants: ['short on visibility'] },
+    { when: { topic: 'none', verdict: 'nogo' }, variants: ['out for your {hull}'] },
+    { when: { topic: 'none' }, variants: ['borderline for your {hull}'] },
+    { when: { verdict: 'nogo' }, variants: ['too {adjective} for your {hull}'] },
+    { variants: ['on the {adjective} side for your {hull}'] },
+  ],
+  adjective: [
+    { when: { topic: 'wind' }, variants: ['windy'] },
+    { when: { topic: 'gust' }, variants: ['gusty'] },
+    { variants: ['rough'] },
+  ],
+  alternative: [
+    {
+      when: { alternativeVerdict: 'go' },
+      variants: [", but [it's|it was] a Go on {alternativeWaterways}"],
+    },
+    {
+      when: { alternativeVerdict: 'caution' },
+      variants: [', but you could try {alternativeWaterways} with care'],
+    },
+    { variants: [''] },
+  ],
+  otherBoatNote: [
+    { when: { otherBoatCoverage: 'none' }, variants: [''] },
+    {
+      when: { subject: 'home', alternativeVerdict: ['go', 'caution'] },
+      variants: ['; your {otherBoat} could handle {otherBoatWaterways}'],
+    },
+    { when: { otherBoatCoverage: 'all' }, variants: [', though your {otherBoat} could go'] },
+    { variants: [', though your {otherBoat} could handle {otherBoatWaterways}'] },
+  ],
+  cautionNote: [
+    { when: { hasCautionElsewhere: false }, variants: [''] },
+    {
+      when: { topic: 'none', otherBoatCoverage: 'none' },
+      variants: [', and take care on {cautionWaterways}'],
+    },
+    { variants: ['; take care on {cautionWaterways}'] },
+  ],
+  unknownNote: [
+    { when: { hasUnknownElsewhere: true }, variants: ["; we can't read {unknownWaterways}"] },
+    { variants: [''] },
+  ],
+  timeOfDay: [
+    { when: { tense: 'past' }, variants: ['at last check'] },
+    { when: { dayPart: ['dawn', 'morning'] }, variants: ['this morning'] },
+    { when: { dayPart: 'afternoon' }, variants: ['this afternoon'] },
+    { when: { dayPart: 'evening' }, variants: ['this evening'] },
+    { variants: ['right now'] },
+  ],
+  are: [{ when: { isPlural: true }, variants: ['[are|were]'] }, { variants: ['[is|was]'] }],
+  theyAre: [
+    { when: { isPlural: true }, variants: ["[they're|they were]"] },
+    { variants: ["[it's|it was]"] },
+  ],
+  them: [{ when: { isPlural: true }, variants: ['them'] }, { variants: ['it'] }],
+};

@@ -1,0 +1,137 @@
+import type { TimingTraits } from '../headline/traits';
+import type { Phrasebook } from '../phrasebook';
+
+/** The clauses of the headline's sentence on what changes. An empty clause is omitted. */
+export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
+  deadline: [
+    { when: { homeChange: 'none', earlierChange: 'none' }, variants: [''] },
+    {
+      when: { homeChange: 'none', earlierChange: 'now' },
+      variants: ['expect {change} on {earlierWaterways} within the hour'],
+    },
+    {
+      when: { homeChange: 'none' },
+      variants: ['be off {earlierWaterways} by {earlierTime}{beforeChange}'],
+    },
+    { when: { warning: 'deadline', earlierChange: 'none' }, variants: [''] },
+    { when: { warning: 'deadline' }, variants: ['{leaveEarlier}'] },
+    {
+      when: { homeChange: 'now' },
+      variants: ['{notLasting}: the forecast has {change} within the hour'],
+    },
+    {
+      when: { homeChange: 'soon', earlierChange: 'none' },
+      variants: ['{notLasting}: the forecast has {change} by {changeTime}'],
+    },
+    { when: { earlierChange: 'none' }, variants: ['be back by {changeTime}{beforeChange}'] },
+    { variants: ['{leaveEarlier} and be back by {changeTime}{beforeChange}'] },
+  ],
+  leaveEarlier: [
+    { when: { earlierChange: 'now' }, variants: ['skip {earlierWaterways}'] },
+    { variants: ['leave {earlierWaterways} by {earlierTime}'] },
+  ],
+  notLasting: [
+    { when: { homeVerdict: 'go' }, variants: ["the good weather won't last"] },
+    { variants: ['worse is on the way'] },
+  ],
+  change: [
+    { when: { changeTopic: 'thunder' }, variants: ['thunderstorms'] },
+    { when: { changeTopic: 'wave' }, variants: ['bigger waves'] },
+    { when: { changeTopic: 'gust' }, variants: ['stronger gusts'] },
+    { when: { changeTopic: 'wind' }, variants: ['more wind'] },
+    { when: { changeTopic: 'visibility' }, variants: ['poorer visibility'] },
+    { variants: ['worse weather'] },
+  ],
+  beforeChange: [
+    { when: { changeTopic: 'thunder' }, variants: [', ahead of the thunderstorms'] },
+    { when: { changeTopic: 'wave' }, variants: [', before the waves build'] },
+    { when: { changeTopic: 'gust' }, variants: [', before the gusts pick up'] },
+    { when: { changeTopic: 'wind' }, variants: [', before the wind picks up'] },
+    { when: { changeTopic: 'visibility' }, variants: [', before visibility drops'] },
+    { when: { warning: 'upcoming' }, variants: [''] },
+    { variants: [', before the weather turns'] },
+  ],
+
+  warningNotice: [
+    {
+      when: { warning: 'deadline' },
+      variants: ['a(n) {warningName} starts at {warningStart}, so be back before then'],
+    },
+    { when: { warning: 'upcoming' }, variants: ['a(n) {warningName} starts at {warningStart}'] },
+    { when: { warning: 'in_force' }, variants: ['a(n) {warningName} runs until {warningEnd}'] },
+    { variants: [''] },
+  ],
+
+  nextWindow: [
+    { when: { nextWindow: 'today' }, variants: ['{todayWindow}'] },
+    {
+      when: { nextWindow: 'tomorrow', windowVerdict: 'go' },
+      variants: ['{daylightNote} your next good stretch {onHome} is tomorrow, {window}'],
+    },
+    {
+      when: { nextWindow: 'tomorrow' },
+      variants: ['{daylightNote} your next chance {onHome} is tomorrow, {window}, with care'],
+    },
+    {
+      when: { nextWindow: 'none', homeVerdict: 'nogo' },
+      variants: ['tomorrow looks no better {onHome}'],
+    },
+    {
+      when: { nextWindow: 'none' },
+      variants: ['{daylightNote} tomorrow has no good window {onHome}'],
+    },
+    { variants: [''] },
+  ],
+  todayWindow: [
+    {
+      when: { windowVerdict: 'caution' },
+      variants: ['your best chance {onHome} is {window}, with care'],
+    },
+    {
+      when: { homeChange: ['now', 'soon', 'later'] },
+      variants: ['the best stretch {onHome} is {window}'],
+    },
+    { when: { homeTopic: 'wave' }, variants: ['{home} should lie down from {window}'] },
+    {
+      when: { homeTopic: ['wind', 'gust'] },
+      variants: ['the wind should ease {onHome} from {window}'],
+    },
+    {
+      when: { homeTopic: ['visibility', 'thunder'] },
+      variants: ['{home} should be clear from {window}'],
+    },
+    { variants: ['{home} looks good from {window}'] },
+  ],
+  daylightNote: [
+    { when: { homeChange: ['now', 'soon', 'later'] }, variants: [''] },
+    { when: { homeVerdict: ['nogo', 'unknown'] }, variants: [''] },
+    { when: { daylight: 'ending' }, variants: ["there's under an hour of daylight left, and"] },
+    { when: { daylight: 'over' }, variants: ['the sun is down, and'] },
+    { variants: [''] },
+  ],
+
+  steady: [
+    { when: { homeVerdict: 'unknown' }, variants: [''] },
+    { when: { nextWindow: 'no_daylight' }, variants: ["there's no daylight to speak of today"] },
+    {
+      when: { homeVerdict: 'nogo' },
+      variants: ['we have no forecast to say when that will change'],
+    },
+    { when: { nextWindow: 'no_forecast' }, variants: ['{noForecast}'] },
+    { when: { isForecastComplete: false }, variants: ['{noForecast}'] },
+    {
+      when: { homeVerdict: 'go', isUniform: true },
+      variants: ['it should stay that way for the rest of the day'],
+    },
+    { when: { homeVerdict: 'go' }, variants: ['{home} should stay good for the rest of the day'] },
+    {
+      when: { homeTopic: ['warnings_unchecked', 'retired_zone'] },
+      variants: ['the forecast itself looks fine {onHome}'],
+    },
+    { variants: ['expect much the same {onHome} for the rest of the day'] },
+  ],
+  noForecast: [{ variants: ['we have no forecast for later, so keep an eye on the sky'] }],
+
+  home: [{ when: { isUniform: true }, variants: ['it'] }, { variants: ['{homeWaterway}'] }],
+  onHome: [{ when: { isUniform: true }, variants: [''] }, { variants: ['on {homeWaterway}'] }],
+};
