@@ -1,0 +1,26 @@
+/** Name prefixes of the packages that ship ES modules, JSX or Flow. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'p-timeout',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/app'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/app/support/mockNativeModules.ts',
+      '<rootDir>/test/app/support/setUpTests.ts',
+    ],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    clearMocks: true,
+  })),
+};

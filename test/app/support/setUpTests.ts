@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { resetApi } from './api';
+import { resetStores } from './stores';
+import { NOW } from '../../support/conditionsFixtures';
+
+jest.mock('zustand', () => jest.requireActual('./stores').zustandMock);
+
+const consoleErrorSpy = jest.spyOn(console, 'error');
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: NOW });
+  resetApi();
+  resetStores();
+  await AsyncStorage.clear();
+});
+
+// React reports missing act() calls, and React Navigation unhandled actions, only as logs.
+afterEach(() => expect(consoleErrorSpy).not.toHaveBeenCalled());
