@@ -5,6 +5,7 @@ import { buildBundledCatalog } from './guide/buildBundledCatalog';
 import { readGuide } from './guide/readGuide';
 import { describeError } from './parseFile';
 import { writeCatalog } from './writeCatalog';
+import { writeZipCentroids } from './zips';
 
 const BUNDLED_CATALOG_PATH = join(__dirname, '../assets/catalog/catalog.json');
 
@@ -14,6 +15,7 @@ async function main(): Promise<void> {
   });
   const catalog = buildBundledCatalog(await readGuide());
   await writeCatalog(options.out, catalog);
+  if (options.out === BUNDLED_CATALOG_PATH) await writeZipCentroids();
   console.log(
     `Wrote ${catalog.launches.length} launches on ${catalog.waterways.length} waterways to ${options.out}`,
   );

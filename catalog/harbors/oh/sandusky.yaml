@@ -6,15 +6,15 @@ waterways:
     type: nearshore
     point: [41.51, -82.64]
     zones: [LEZ144, LEZ143]
-    windStations: ['45201', SBIO1, HHLO1, MRHO1]
-    waveStations: ['45201', '45203', '45005']
+    windStations: ['45201', SBIO1, HHLO1]
+    waveStations: ['45005', '45204']
     shelterFactor: 1
   bay:
     name: Sandusky Bay
     type: bay
     point: [41.475, -82.74]
     zones: [LEZ144, LEZ143]
-    windStations: [MRHO1, HHLO1, SBIO1]
+    windStations: [SBIO1, HHLO1, MRHO1]
     wavesFrom: nearshore
     shelterFactor: 0.7
   huron-river:
@@ -55,5 +55,5 @@ launches:
     name: Huron River Ramp
     kind: ramp
     address: Huron, OH 44839
-    position: [41.389, -82.552]
+    position: [41.39, -82.552]
     waterways: [huron-river, nearshore]
