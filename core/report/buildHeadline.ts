@@ -16,8 +16,8 @@ export function buildHeadline(
   const isUniform = assessments.every(({ current }) => current.verdict === verdict);
   const label = VERDICT_LABELS[verdict];
 
-  const overview = composeOverview(request, assessments);
   const timing = composeTiming(request, assessments);
+  const overview = composeOverview(request, assessments, timing.isUrgent);
   // An overview of only good news yields the first position to a deadline or a warning.
   const isTimingFirst = isUniform && verdict === 'go' && timing.isUrgent;
   const sentences = isTimingFirst ? [timing.text, overview] : [overview, timing.text];

@@ -9,7 +9,7 @@ import { addArticle, capitalizeText } from '../voice/grammar';
 import { renderPhrase } from '../voice/phrasebook';
 import { OUTAGE_TEXTS, STOP_CAUSE_TEXTS, TRIP_PHRASES } from '../voice/phrases/trip';
 import { VERDICT_LABELS } from '../voice/phrases/vocabulary';
-import { describeTime } from '../voice/times';
+import { describeWarningPeriod } from '../voice/times';
 import { describeWaterways } from '../voice/waterwayNames';
 
 export interface TripNotification {
@@ -22,17 +22,15 @@ function describeWarnings(request: ReportRequest, warnings: readonly Warning[]):
   const distinctWarnings = warnings.filter(
     (warning) => warning === warnings.find(({ event }) => event === warning.event),
   );
-  return distinctWarnings.map(({ event, onset, expires }) => {
-    const waterwayIds = warnings.flatMap((warning) =>
-      warning.event === event ? warning.waterwayIds : [],
+  return distinctWarnings.map((warning) => {
+    const { event } = warning;
+    const waterwayIds = warnings.flatMap((other) =>
+      other.event === event ? other.waterwayIds : [],
     );
     const covered = request.conditions.launch.waterways
       .filter(({ id }) => waterwayIds.includes(id))
       .map((waterway) => ({ waterway }));
-    const period =
-      onset > request.now
-        ? `from ${describeTime(onset, request)}`
-        : `until ${describeTime(expires, request)}`;
+    const period = describeWarningPeriod(warning, request);
     return capitalizeText(
       `${addArticle(event)} covers ${describeWaterways(covered, request)} ${period}.`,
     );

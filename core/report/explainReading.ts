@@ -1,6 +1,6 @@
 import type { FactorExplanation, WaterwayReport } from './types';
 import type { Instant } from '../schemas/primitives';
-import { MINUTE_MS } from '../time/durations';
+import { formatAge } from '../time/formatAge';
 import type { CurrentAssessment, MeasuredFactor, Reading, Thresholds } from '../verdict/types';
 import { getLocalWavePeriodSec } from '../voice/classifyWeather';
 import { roundThreshold } from '../voice/figures';
@@ -20,19 +20,11 @@ function describeThresholds(factor: MeasuredFactor, { caution, nogo }: Threshold
   return `Caution ${describeThreshold(caution)} · No-go ${describeThreshold(nogo)}`;
 }
 
-function describeAge(ageMs: number): string {
-  const minutes = Math.floor(ageMs / MINUTE_MS);
-  if (minutes < 1) return 'just now';
-  if (minutes < 60) return `${minutes} min ago`;
-  const hours = Math.floor(minutes / 60);
-  return minutes % 60 === 0 ? `${hours} h ago` : `${hours} h ${minutes % 60} min ago`;
-}
-
 function describeSource({ observation }: Reading, now: Instant): string {
   if (!observation) return 'Weather service forecast';
   const { station, observedAt } = observation;
   const distance = station.distanceMi < 1 ? 'under 1' : Math.round(station.distanceMi);
-  return `${station.name}, ${distance} mi · ${describeAge(now - observedAt)}`;
+  return `${station.name}, ${distance} mi · ${formatAge(now - observedAt)}`;
 }
 
 function describeShelter({ waterway }: CurrentAssessment, reading: Reading): string[] {

@@ -11,7 +11,7 @@ import { THUNDER_PERCENT_THRESHOLDS } from '../verdict/safetyFloor';
 import type { CurrentAssessment, Factor } from '../verdict/types';
 import { classifyWarning } from '../voice/classifyWeather';
 import { composeExplanation } from '../voice/composeExplanation';
-import { describeTime } from '../voice/times';
+import { describeWarningPeriod } from '../voice/times';
 
 /** The order of the factors that are not adverse. Adverse factors come first, worst first. */
 const DISPLAY_ORDER: readonly Factor[] = [
@@ -53,7 +53,7 @@ function explainWarning(request: ReportRequest, current: CurrentAssessment): Fac
   return {
     factor: 'warning',
     verdict,
-    title: `${limitingWarning.event} until ${describeTime(limitingWarning.expires, request)}`,
+    title: `${limitingWarning.event} ${describeWarningPeriod(limitingWarning, request)}`,
     details: [describeWarningRule(current), 'National Weather Service'],
   };
 }

@@ -8,6 +8,7 @@ import {
   getReadingSource,
   getTopic,
   isForecastTopic,
+  isGusty,
   isUsableVerdict,
 } from './classifyWeather';
 import { describeBoatInSentence } from './describeBoat';
@@ -23,7 +24,7 @@ import {
   describeWaveHeight,
 } from './quantities';
 import type { ReasonTraits } from './reasonTraits';
-import { describeTime, getDayPart } from './times';
+import { describeTime, describeWarningPeriod, getDayPart } from './times';
 import type { VoiceRequest } from './types';
 import { listUpcomingWarnings } from './upcomingWarnings';
 import { getWaterwayNames } from './waterwayNames';
@@ -61,13 +62,14 @@ function buildTraits({ conditions, boat }: VoiceRequest, facts: ReasonFacts): Re
     tense: facts.tense,
     verdict: assessment.verdict,
     topic,
-    margin: classifyMargin(assessment, topic),
+    margin: classifyMargin(assessment),
     isForecast: isForecastTopic(assessment, topic),
     secondFactor,
     isSecondForecast: isForecastTopic(assessment, secondFactor),
     windSource: getReadingSource(assessment.readings.wind),
     waveSource: getReadingSource(assessment.readings.wave),
     windStrength: classifyWind(figures.wind ?? 0),
+    isGusty: isGusty(figures),
     seaState: classifySea(figures.wave ?? 0),
     wavePeriod: classifyWavePeriod(getLocalWavePeriodSec(assessment)),
     warningKind: classifyWarning(assessment.limitingWarning),
@@ -86,12 +88,15 @@ function buildReadingValues({ assessment, figures }: ReasonFacts): PhraseValues 
   const { wind, gust, wave, visibility } = figures;
   const directionDeg = assessment.readings.wind?.directionDeg ?? null;
   const periodSec = getLocalWavePeriodSec(assessment);
+  const waveHeight = wave === null ? undefined : describeWaveHeight(wave, assessment.limits);
   return {
     direction: directionDeg === null ? '' : describeDirection(directionDeg),
     windFigure: wind?.toString(),
     windSpeed: wind === null ? undefined : describeKnots(wind),
     gustSpeed: gust === null ? undefined : describeKnots(gust),
-    waveHeight: wave === null ? undefined : describeWaveHeight(wave, assessment.limits),
+    waveHeight,
+    // Follows a noun: "waves of about 2 feet", but "waves over 2 feet".
+    waveSize: waveHeight?.replace(/^(about|nearly)/, 'of $1'),
     period: periodSec === null ? undefined : `${spellNumber(periodSec)} seconds`,
     visibility: visibility === null ? undefined : describeVisibility(visibility),
   };
@@ -107,7 +112,7 @@ function buildValues(request: VoiceRequest, facts: ReasonFacts): PhraseValues {
     waterway: names.noun,
     location: names.location,
     warning: limitingWarning?.event,
-    warningEnd: limitingWarning ? describeTime(limitingWarning.expires, request) : undefined,
+    warningPeriod: limitingWarning ? describeWarningPeriod(limitingWarning, request) : undefined,
     upcomingWarning: upcomingWarning?.event,
     upcomingTime: upcomingWarning && describeTime(upcomingWarning.onset, request),
     clearingTime: clearingTime === undefined ? undefined : describeTime(clearingTime, request),

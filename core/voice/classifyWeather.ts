@@ -1,8 +1,9 @@
+import type { Figures } from './figures';
 import type { Margin, ReadingSource, ReasonTraits, Topic } from './reasonTraits';
 import type { Warning } from '../schemas/conditions';
 import type { Verdict } from '../schemas/status';
 import { findMax } from '../verdict/ranking';
-import type { Assessment, MeasuredFactor, Reading } from '../verdict/types';
+import type { Assessment, Factor, MeasuredFactor, Reading } from '../verdict/types';
 import { rateWarning } from '../verdict/warnings';
 
 const MEASURED_FACTORS: readonly MeasuredFactor[] = ['wave', 'gust', 'wind', 'visibility'];
@@ -20,6 +21,7 @@ const WIDE_NOGO_MARGINS: Record<MeasuredFactor, number> = {
   visibility: 0.3,
 };
 
+const GUSTY_SPREAD_KT = 10;
 const MAX_SHORT_PERIOD_SEC = 5;
 const MIN_LONG_PERIOD_SEC = 9;
 
@@ -49,14 +51,23 @@ export function getTopic(assessment: Assessment): Topic {
   return assessment.dataGap ?? assessment.limitingFactor;
 }
 
-export function classifyMargin({ verdict, readings, limits }: Assessment, topic: Topic): Margin {
-  if (!isMeasuredFactor(topic) || !readings[topic]) return 'moderate';
+function classifyFactorMargin({ verdict, readings, limits }: Assessment, factor: Factor): Margin {
+  if (!isMeasuredFactor(factor) || !readings[factor]) return 'slight';
 
-  const { caution, nogo } = limits[topic];
+  const { caution, nogo } = limits[factor];
   const isNogo = verdict === 'nogo';
-  const margin = (readings[topic].value - (isNogo ? nogo : caution)) / (nogo - caution);
+  const margin = (readings[factor].value - (isNogo ? nogo : caution)) / (nogo - caution);
   if (margin < SLIGHT_MARGIN) return 'slight';
-  return margin < (isNogo ? WIDE_NOGO_MARGINS[topic] : WIDE_CAUTION_MARGIN) ? 'moderate' : 'wide';
+  return margin < (isNogo ? WIDE_NOGO_MARGINS[factor] : WIDE_CAUTION_MARGIN) ? 'moderate' : 'wide';
+}
+
+/** Returns the wider margin of the two factors that a reason names. */
+export function classifyMargin(assessment: Assessment): Margin {
+  const margins = assessment.adverseFactors
+    .slice(0, 2)
+    .map((factor) => classifyFactorMargin(assessment, factor));
+  if (margins.includes('wide')) return 'wide';
+  return margins.includes('moderate') ? 'moderate' : 'slight';
 }
 
 export function getReadingSource(reading: Reading | null): ReadingSource {
@@ -69,10 +80,14 @@ export function isForecastTopic({ readings }: Assessment, topic: Topic): boolean
   return getReadingSource(readings[topic]) === 'forecast';
 }
 
-export function classifyWind(figureKt: number): ReasonTraits['windStrength'] {
-  if (figureKt <= 2) return 'calm';
-  if (figureKt <= 6) return 'light';
-  return figureKt <= 11 ? 'gentle' : 'fresh';
+export function classifyWind(windKt: number): ReasonTraits['windStrength'] {
+  if (windKt <= 2) return 'calm';
+  if (windKt <= 6) return 'light';
+  return windKt <= 11 ? 'gentle' : 'fresh';
+}
+
+export function isGusty({ wind, gust }: Figures): boolean {
+  return wind !== null && gust !== null && gust - wind >= GUSTY_SPREAD_KT;
 }
 
 export function classifySea(figureFt: number): ReasonTraits['seaState'] {

@@ -15,7 +15,7 @@ export interface ReasonTraits {
   verdict: Verdict;
   /** The limiting factor or data gap. For a Go, the factor that is near its limit, if any. */
   topic: Topic;
-  /** How far the topic's reading is past the threshold of `verdict`. */
+  /** How far the readings are past the threshold of `verdict`. */
   margin: Margin;
   /** True when the topic's reading is a forecast. */
   isForecast: boolean;
@@ -24,6 +24,7 @@ export interface ReasonTraits {
   windSource: ReadingSource;
   waveSource: ReadingSource;
   windStrength: 'calm' | 'light' | 'gentle' | 'fresh';
+  isGusty: boolean;
   seaState: 'smooth' | 'light_chop' | 'waves';
   /** `unremarkable` also covers a period that is missing or does not apply to the waterway. */
   wavePeriod: 'short' | 'long' | 'unremarkable';

@@ -1,6 +1,6 @@
 import type { DayPart } from './reasonTraits';
 import type { VoiceRequest } from './types';
-import type { Calendar, Interval } from '../schemas/conditions';
+import type { Calendar, Interval, Warning } from '../schemas/conditions';
 import type { Instant } from '../schemas/primitives';
 import { getDayOffset, toLocalTime } from '../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
@@ -23,6 +23,17 @@ export function describeTime(instant: Instant, request: VoiceRequest): string {
   const dayInstant = time === 'midnight' ? instant - MINUTE_MS : instant;
   if (getDayOffset(calendar, dayInstant, request.now) === 0) return time;
   return `${time} ${formatRelativeDay(dayInstant, calendar, request.now)}`;
+}
+
+/** Returns "until 6 pm" for a warning in force, else "from 4 pm to 6 am tomorrow". */
+export function describeWarningPeriod({ onset, expires }: Warning, request: VoiceRequest): string {
+  const end = describeTime(expires, request);
+  if (onset <= request.now) return `until ${end}`;
+  const isWithinOneDay = getDayOffset(request.conditions.calendar, expires, onset) === 0;
+  const start = isWithinOneDay
+    ? formatShortTime(onset, getTimeFormat(request))
+    : describeTime(onset, request);
+  return `from ${start} to ${end}`;
 }
 
 /** Returns "now to 1 pm", "sunrise to 11 am" or "3 pm to sunset", without the day. */

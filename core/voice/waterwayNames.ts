@@ -37,7 +37,9 @@ function getBaseName(waterway: Waterway): string {
 
 /** Returns the last common noun of the name: "lagoon" for the Indian River Lagoon. */
 function findKindInName(waterway: Waterway): string | undefined {
-  return getBaseName(waterway).match(KIND_PATTERN)?.at(-1)?.toLowerCase();
+  const kind = getBaseName(waterway).match(KIND_PATTERN)?.at(-1)?.toLowerCase();
+  // In lower case, "the sound" reads as a noise.
+  return kind === 'sound' ? 'Sound' : kind;
 }
 
 function getOpenWaterKind(waterway: Waterway): string {

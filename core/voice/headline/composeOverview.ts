@@ -3,9 +3,10 @@ import { requireDefined } from '../../requireDefined';
 import type { Boat } from '../../schemas/boat';
 import type { Verdict } from '../../schemas/status';
 import { assessCurrent } from '../../verdict/assessCurrent';
+import { isSheltered } from '../../verdict/limits';
 import { compareVerdicts, findMax, getWorstVerdict } from '../../verdict/ranking';
 import type { CurrentAssessment, WaterwayAssessment } from '../../verdict/types';
-import { isUsableVerdict } from '../classifyWeather';
+import { getTopic, isUsableVerdict } from '../classifyWeather';
 import { describeBoatInSentence } from '../describeBoat';
 import { spellNumber } from '../grammar';
 import { type PhraseValues, renderPhrase } from '../phrasebook';
@@ -20,11 +21,18 @@ type Group = readonly CurrentAssessment[];
 
 interface Overview {
   home: CurrentAssessment;
+  /** The waterways with the worst verdict. */
   subject: Group;
   cautionElsewhere: Group;
   unknownElsewhere: Group;
   alternatives: Group;
+  goCaveat: GoCaveat;
   otherBoat: OtherBoat | undefined;
+}
+
+interface GoCaveat {
+  kind: OverviewTraits['goCaveat'];
+  waterways: Group;
 }
 
 interface OtherBoat {
@@ -49,6 +57,17 @@ function findOtherBoat(request: VoiceRequest, closed: Group): OtherBoat | undefi
   );
 }
 
+function findGoCaveat(currents: Group): GoCaveat {
+  const nearLimit = currents.filter(
+    (current) => current.verdict === 'go' && getTopic(current) !== 'none',
+  );
+  if (nearLimit.length > 0) return { kind: 'near_limit', waterways: nearLimit };
+  const withoutWaves = currents.filter(
+    ({ waterway, readings }) => !readings.wave && !isSheltered(waterway.type),
+  );
+  return { kind: withoutWaves.length > 0 ? 'no_waves' : 'none', waterways: withoutWaves };
+}
+
 function groupWaterways(request: VoiceRequest, currents: Group): Overview {
   const home = requireDefined(currents[0], 'home waterway');
   const selectByVerdict = (verdict: Verdict): Group =>
@@ -65,6 +84,7 @@ function groupWaterways(request: VoiceRequest, currents: Group): Overview {
     cautionElsewhere: isCautionBetween ? selectByVerdict('caution') : [],
     unknownElsewhere: worstVerdict === 'unknown' ? [] : selectByVerdict('unknown'),
     alternatives: betterGroups.find((group) => group.length > 0) ?? [],
+    goCaveat: findGoCaveat(currents),
     otherBoat:
       isUsableVerdict(worstVerdict) && home.verdict === 'go'
         ? undefined
@@ -86,9 +106,12 @@ function findSharedWarningName(group: Group): string | undefined {
 }
 
 function getSharedTopic(group: Group): Topic {
-  const topic = findSharedValue(group, (current) => current.dataGap ?? current.limitingFactor);
+  const topic = findSharedValue(group, getTopic);
   if (topic === 'warning' && !findSharedWarningName(group)) return 'none';
-  return topic ?? 'none';
+  const isAllWind = group.every(
+    ({ limitingFactor }) => limitingFactor === 'wind' || limitingFactor === 'gust',
+  );
+  return topic ?? (isAllWind ? 'wind' : 'none');
 }
 
 function classifySubject(
@@ -103,7 +126,7 @@ function buildTraits(
   request: VoiceRequest,
   overview: Overview,
   assessments: readonly WaterwayAssessment[],
-): OverviewTraits {
+): Omit<OverviewTraits, 'hasDeadline'> {
   const { home, subject } = overview;
   return {
     tense: subject.some(({ isStale }) => isStale) ? 'past' : 'present',
@@ -115,6 +138,7 @@ function buildTraits(
     isOutside:
       isUsableVerdict(home.verdict) && OPEN_SEA_NOUNS.includes(describeWaterways(subject, request)),
     isDayLost: assessments.every(({ today }) => today.windowStatus === 'none'),
+    goCaveat: overview.goCaveat.kind,
     hasCautionElsewhere: overview.cautionElsewhere.length > 0,
     hasUnknownElsewhere: overview.unknownElsewhere.length > 0,
     alternativeVerdict: overview.alternatives[0]?.verdict ?? 'none',
@@ -130,6 +154,7 @@ function buildValues(request: VoiceRequest, overview: Overview): PhraseValues {
     waterways: describeWaterways(subject, request),
     waterwayCount: subject.length === 2 ? 'both' : `all ${spellNumber(subject.length)}`,
     warning: findSharedWarningName(subject),
+    caveatWaterways: describeWaterways(overview.goCaveat.waterways, request),
     cautionWaterways: describeWaterways(overview.cautionElsewhere, request),
     unknownWaterways: describeWaterways(overview.unknownElsewhere, request),
     alternativeWaterways: describeWaterways(overview.alternatives, request),
@@ -142,13 +167,14 @@ function buildValues(request: VoiceRequest, overview: Overview): PhraseValues {
 export function composeOverview(
   request: VoiceRequest,
   assessments: readonly WaterwayAssessment[],
+  hasDeadline: boolean,
 ): string {
   const overview = groupWaterways(
     request,
     assessments.map(({ current }) => current),
   );
   return renderPhrase(OVERVIEW_PHRASES, 'overview', {
-    traits: buildTraits(request, overview, assessments),
+    traits: { ...buildTraits(request, overview, assessments), hasDeadline },
     values: buildValues(request, overview),
   });
 }

@@ -3,6 +3,7 @@ import type { ChangeTime, TimingTraits } from './traits';
 import { requireDefined } from '../../requireDefined';
 import type { Warning } from '../../schemas/conditions';
 import type { Instant } from '../../schemas/primitives';
+import { HOUR_MS } from '../../time/durations';
 import { MIN_WINDOW_MS } from '../../verdict/findBestWindow';
 import type { DayAssessment, WaterwayAssessment } from '../../verdict/types';
 import { listWarnings } from '../../verdict/warnings';
@@ -100,13 +101,18 @@ function classifyNextWindow({ home, homeChange, windowDay }: Timeline): TimingTr
   return isAfterChange || window.verdict !== home.current.verdict ? 'today' : 'steady';
 }
 
+function classifyWindowSpan({ window, daylight }: DayAssessment): TimingTraits['windowSpan'] {
+  if (!window || window.end !== daylight?.end) return 'partial';
+  return window.start === daylight.start ? 'all_day' : 'until_sunset';
+}
+
 function classifyDaylight({ windowStatus, hours }: DayAssessment): TimingTraits['daylight'] {
   if (windowStatus !== 'daylight_over') return 'remaining';
   return hours.length > 0 ? 'ending' : 'over';
 }
 
 function buildTraits({ now }: VoiceRequest, timeline: Timeline): TimingTraits {
-  const { home, homeChange, earlierChanges } = timeline;
+  const { home, homeChange, earlierChanges, windowDay } = timeline;
   const { current, today } = home;
   return {
     tense: 'future',
@@ -118,7 +124,9 @@ function buildTraits({ now }: VoiceRequest, timeline: Timeline): TimingTraits {
     changeTopic: (homeChange ?? earlierChanges[0])?.assessment.limitingFactor ?? 'none',
     warning: classifyWarningRole(timeline, now),
     nextWindow: classifyNextWindow(timeline),
-    windowVerdict: timeline.windowDay.window?.verdict ?? 'none',
+    windowVerdict: windowDay.window?.verdict ?? 'none',
+    windowSpan: classifyWindowSpan(windowDay),
+    isWindowImminent: (windowDay.window?.start ?? Infinity) - now <= HOUR_MS,
     isForecastComplete: today.hours.every(
       ({ assessment, hasForecast }) => hasForecast && assessment.readings.wind !== null,
     ),
@@ -137,6 +145,7 @@ function buildValues(request: VoiceRequest, timeline: Timeline): PhraseValues {
     warningName: warning?.event,
     warningStart: warning && describeTime(warning.onset, request),
     warningEnd: warning && describeTime(warning.expires, request),
+    windowStart: windowDay.window ? describeTime(windowDay.window.start, request) : undefined,
     window: windowDay.window
       ? describeInterval(windowDay.window, windowDay.daylight, request)
       : undefined,

@@ -18,6 +18,10 @@ export interface OverviewTraits {
   isPlural: boolean;
   /** True when the subject is the open sea and the home waterway is not. */
   isOutside: boolean;
+  /** True when the other sentence gives a deadline or a warning. */
+  hasDeadline: boolean;
+  /** What qualifies a Go on every waterway. */
+  goCaveat: 'none' | 'near_limit' | 'no_waves';
   /** True when no waterway has a Go or Caution window left today. */
   isDayLost: boolean;
   /** Whether a Caution or an unknown waterway besides the subject needs a mention. */
@@ -51,6 +55,9 @@ export interface TimingTraits {
   /** `steady`: the best window has already begun, or begins at sunrise with the same verdict. */
   nextWindow: 'steady' | 'today' | 'tomorrow' | 'none' | 'no_forecast' | 'no_daylight';
   windowVerdict: Verdict | 'none';
+  windowSpan: 'all_day' | 'until_sunset' | 'partial';
+  /** True when the window begins at the next clock hour, as when the forecast missed the weather. */
+  isWindowImminent: boolean;
   /** True when the forecast covers the rest of today's daylight. */
   isForecastComplete: boolean;
   daylight: 'remaining' | 'ending' | 'over';

@@ -25,8 +25,8 @@ export const DATA_GAP_PHRASES: Phrasebook<ReasonTraits> = {
     {
       when: { detail: 'full' },
       variants: [
-        '{waterway} [looks|looked] fine for {boat}, but {warningGap}, so tune in NOAA Weather Radio',
-        'the numbers [look|looked] good {where}, but {warningGap}, so check NOAA Weather Radio first',
+        '{waterway} [looks|looked] fine for {boat}, but {warningGap}, so tune in to NOAA Weather Radio',
+        'the numbers [look|looked] good {where}, but {warningGap}, so listen to NOAA Weather Radio first',
         '{warningGap} {where}, so listen to NOAA Weather Radio, however good it looks',
       ],
     },
@@ -37,7 +37,7 @@ export const DATA_GAP_PHRASES: Phrasebook<ReasonTraits> = {
     { variants: ['{warningGap}', '{warningGap} here'] },
   ],
   warningGap: [
-    { when: { topic: 'retired_zone' }, variants: ["we can't get this zone's warnings"] },
+    { when: { topic: 'retired_zone' }, variants: ["we can't get warnings"] },
     {
       when: { upcomingWarning: ['new', 'repeat'] },
       variants: ["we couldn't check for new warnings"],

@@ -19,7 +19,7 @@ export const GO_PHRASES: Phrasebook<ReasonTraits> = {
       when: { dayPart: 'night' },
       variants: [
         '{fairWeather} — fine for {boat} with its lights on',
-        '{fairWeather}, so {boat} has only the dark to deal with',
+        '{fairWeather} — good for {boat}, but go slow in the dark',
         '{fairWeather} — no trouble for {boat}, apart from the dark',
       ],
     },
@@ -31,10 +31,17 @@ export const GO_PHRASES: Phrasebook<ReasonTraits> = {
       ],
     },
     {
+      when: { isGusty: true },
+      variants: [
+        '{fairWeather} — gusty at times, but fine for {boat}',
+        '{fairWeather} — expect some gusts, none too strong for {boat}',
+      ],
+    },
+    {
       when: { windStrength: 'fresh' },
       variants: [
         '{fairWeather} — breezy, but fine for {boat}',
-        '{fairWeather}, nothing that {boat} will mind',
+        '{fairWeather} — nothing that {boat} will mind',
         '{fairWeather} — hold on to your hat, but {boat} can handle it',
       ],
     },
@@ -51,7 +58,7 @@ export const GO_PHRASES: Phrasebook<ReasonTraits> = {
         '{fairWeather} — a fine {outing} for {boat}',
         '{fairWeather}, so expect {easyRide} in {boat}',
         '{fairWeather} — easy going for {boat}',
-        '{fairWeather}, just right for {boat}',
+        '{fairWeather} — just right for {boat}',
       ],
     },
   ],
@@ -71,17 +78,24 @@ export const GO_PHRASES: Phrasebook<ReasonTraits> = {
     },
     {
       when: { windSource: 'forecast' },
-      variants: ['[|the last check had] {water} {where}, with {breeze} forecast'],
+      variants: ['[|the last check had] {water} {where}, with {breeze} in the forecast'],
     },
     {
       when: { waveSource: 'forecast' },
-      variants: ['[|there was] {breeze} {where}, with {water} forecast'],
+      variants: ["[there's|there was] {breeze} {where}, with {water} in the forecast"],
     },
-    { when: { detail: 'minimal' }, variants: ['[|there was] {breeze} and {water}'] },
+    { when: { detail: 'minimal' }, variants: ["[there's|there was] {breeze} and {water}"] },
+    {
+      when: { seaState: 'smooth', windStrength: ['calm', 'light', 'gentle'] },
+      variants: [
+        '[|there was] {breeze} and {water} {where}',
+        '{waterway} [is|was] {smooth}, with {breeze}',
+      ],
+    },
     {
       variants: [
         '[|there was] {breeze} and {water} {where}',
-        '{waterway} [has|had] {water} and {breeze}',
+        '{waves} [are|were] {waveHeight} {where}, with {breeze}',
       ],
     },
   ],
@@ -94,20 +108,22 @@ export const GO_PHRASES: Phrasebook<ReasonTraits> = {
     { variants: ['a(n) {windFigure}-knot {direction} breeze', '{windSpeed} of {direction} wind'] },
   ],
   water: [
-    { when: { seaState: 'waves' }, variants: ['{waves} of {waveHeight}'] },
+    { when: { seaState: 'waves' }, variants: ['{waves} {waveSize}'] },
     // A fresh wind ruffles sheltered water, whatever the height derived from a distant buoy.
     { when: { seaState: 'smooth', windStrength: 'fresh' }, variants: ['small waves'] },
     {
       when: { seaState: 'smooth', windStrength: 'calm' },
       variants: ['flat water', 'smooth water'],
     },
-    { when: { seaState: 'smooth' }, variants: ['smooth water', 'only ripples'] },
+    { when: { seaState: 'smooth' }, variants: ['smooth water'] },
     { when: { windStrength: 'calm' }, variants: ['waves under a foot'] },
-    { variants: ['a light chop', 'waves under a foot'] },
+    { when: { windStrength: 'light' }, variants: ['a little chop'] },
+    { variants: ['a light chop'] },
   ],
+  smooth: [{ when: { windStrength: 'calm' }, variants: ['flat'] }, { variants: ['smooth'] }],
   outing: [
     { when: { tense: 'future' }, variants: ['day'] },
-    { when: { dayPart: 'dawn' }, variants: ['early start'] },
+    { when: { dayPart: 'dawn' }, variants: ['start to the day'] },
     { when: { dayPart: 'morning' }, variants: ['morning'] },
     { when: { dayPart: 'afternoon' }, variants: ['afternoon'] },
     { variants: ['evening'] },

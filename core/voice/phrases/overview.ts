@@ -4,20 +4,29 @@ import type { Phrasebook } from '../phrasebook';
 /** The headline's sentence on where the boat can and cannot go now. */
 export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
   overview: [
-    {
-      when: { verdict: 'go', isPlural: true },
-      variants: ['{waterwayCount} waterways [look|looked] good [right now|at last check]'],
-    },
-    {
-      when: { verdict: 'go' },
-      variants: ['{waterways} [looks|looked] good for your {hull} [right now|at last check]'],
-    },
+    { when: { verdict: 'go' }, variants: ['{allGood}{goCaveat}'] },
     { when: { verdict: 'unknown' }, variants: ['{unknown}'] },
     {
       when: { subject: 'others' },
       variants: ['{avoidOthers}{otherBoatNote}{cautionNote}{unknownNote}'],
     },
     { variants: ['{homeState}{alternative}{otherBoatNote}{unknownNote}'] },
+  ],
+  allGood: [
+    { when: { tense: 'past' }, variants: ['{allWaterways} looked good at last check'] },
+    { when: { hasDeadline: true }, variants: ['for now, {allWaterways} {look} good'] },
+    { variants: ['{allWaterways} {look} good for your {hull}'] },
+  ],
+  goCaveat: [
+    {
+      when: { goCaveat: 'near_limit' },
+      variants: [", though [it's|it was] close to the limit on {caveatWaterways}"],
+    },
+    {
+      when: { goCaveat: 'no_waves' },
+      variants: [', but we have no wave data for {caveatWaterways}'],
+    },
+    { variants: [''] },
   ],
   unknown: [
     {
@@ -64,6 +73,10 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
       variants: ['we have no wind reading, so size it up yourself before you launch'],
     },
     { when: { topic: 'no_wind' }, variants: ['we have no wind reading for {waterways}'] },
+    {
+      when: { subject: 'home', isPlural: false, topic: ['wave', 'gust', 'wind'] },
+      variants: ["[it's|it was] {state} there"],
+    },
     { when: { subject: 'home' }, variants: ['{waterways} {are} {state}'] },
     {
       when: { topic: 'warning', verdict: 'nogo' },
@@ -71,7 +84,7 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
     },
     {
       when: { topic: 'warning' },
-      variants: ['a(n) {warning} is in effect, so stay close if you go'],
+      variants: ['a(n) {warning} is in effect, so take care if you go'],
     },
     {
       when: { topic: 'thunder', verdict: 'nogo' },
@@ -87,9 +100,10 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
     },
     { when: { topic: 'visibility' }, variants: ['visibility [is|was] poor {timeOfDay}'] },
     {
-      when: { verdict: 'nogo', isDayLost: true },
-      variants: ['today [is|looked like] no day for your {hull}'],
+      when: { verdict: 'nogo', isDayLost: true, topic: 'none' },
+      variants: ['today [is|looked like] a write-off for your {hull}'],
     },
+    { when: { verdict: 'nogo', isDayLost: true }, variants: ['today [is|looked] {state}'] },
     {
       when: { verdict: 'nogo', topic: 'none' },
       variants: ["[there's|there was] nowhere to take your {hull} {timeOfDay}"],
@@ -109,6 +123,7 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
     { when: { topic: 'none', verdict: 'nogo' }, variants: ['out for your {hull}'] },
     { when: { topic: 'none' }, variants: ['borderline for your {hull}'] },
     { when: { verdict: 'nogo' }, variants: ['too {adjective} for your {hull}'] },
+    { when: { topic: 'wave' }, variants: ['a bumpy ride for your {hull}'] },
     { variants: ['on the {adjective} side for your {hull}'] },
   ],
   adjective: [
@@ -119,7 +134,7 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
   alternative: [
     {
       when: { alternativeVerdict: 'go' },
-      variants: [", but [it's|it was] a Go on {alternativeWaterways}"],
+      variants: [', so try {alternativeWaterways} instead'],
     },
     {
       when: { alternativeVerdict: 'caution' },
@@ -131,7 +146,7 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
     { when: { otherBoatCoverage: 'none' }, variants: [''] },
     {
       when: { subject: 'home', alternativeVerdict: ['go', 'caution'] },
-      variants: ['; your {otherBoat} could handle {otherBoatWaterways}'],
+      variants: [', or take your {otherBoat} on {otherBoatWaterways}'],
     },
     { when: { otherBoatCoverage: 'all' }, variants: [', though your {otherBoat} could go'] },
     { variants: [', though your {otherBoat} could handle {otherBoatWaterways}'] },
@@ -160,5 +175,10 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
     { when: { isPlural: true }, variants: ["[they're|they were]"] },
     { variants: ["[it's|it was]"] },
   ],
+  allWaterways: [
+    { when: { isPlural: true }, variants: ['{waterwayCount} waterways'] },
+    { variants: ['{waterways}'] },
+  ],
+  look: [{ when: { isPlural: true }, variants: ['look'] }, { variants: ['looks'] }],
   them: [{ when: { isPlural: true }, variants: ['them'] }, { variants: ['it'] }],
 };

@@ -23,7 +23,7 @@ export const REASON_PHRASES: Phrasebook<ReasonTraits> = {
   reason: [
     {
       when: { verdict: 'unknown', tense: 'future' },
-      variants: ["There's not enough of a forecast to read {waterway} that day."],
+      variants: ["We don't have enough of a forecast to read {waterway}."],
     },
     { when: { verdict: 'unknown' }, variants: ["Can't read the water right now{upcomingNote}."] },
     {
@@ -68,7 +68,7 @@ export const REASON_PHRASES: Phrasebook<ReasonTraits> = {
   ],
   stayAway: [
     { when: { tense: 'future' }, variants: ['plan around it'] },
-    { when: { hasUsableWaterway: true }, variants: ['pick calmer water', 'give it a miss'] },
+    { when: { hasUsableWaterway: true }, variants: ['pick calmer water', 'skip it'] },
     { variants: ['leave it {berth}', 'wait this one out'] },
   ],
   berth: [
@@ -87,7 +87,7 @@ export const REASON_PHRASES: Phrasebook<ReasonTraits> = {
   secondPhrase: [
     { when: { secondFactor: 'warning' }, variants: ['under a(n) {warning}'] },
     { when: { secondFactor: 'thunder' }, variants: ['with thunderstorms forecast'] },
-    { when: { secondFactor: 'wave' }, variants: ['with waves of {waveHeight} {secondSource}'] },
+    { when: { secondFactor: 'wave' }, variants: ['with waves {waveSize} {secondSource}'] },
     { when: { secondFactor: 'gust' }, variants: ['with gusts to {gustSpeed} {secondSource}'] },
     {
       when: { secondFactor: 'wind', topic: 'gust', isSecondForecast: false },
@@ -97,10 +97,10 @@ export const REASON_PHRASES: Phrasebook<ReasonTraits> = {
       when: { secondFactor: 'wind' },
       variants: ['with a(n) {windFigure}-knot {direction} wind {secondSource}'],
     },
-    { variants: ['with visibility of {visibility} {secondSource}'] },
+    { variants: ['with visibility down to {visibility} {secondSource}'] },
   ],
   secondSource: [
-    { when: { isSecondForecast: true, isForecast: false }, variants: ['forecast'] },
+    { when: { isSecondForecast: true, isForecast: false }, variants: ['in the forecast'] },
     { variants: [''] },
   ],
 

@@ -24,11 +24,11 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
       variants: ['{notLasting}: the forecast has {change} by {changeTime}'],
     },
     { when: { earlierChange: 'none' }, variants: ['be back by {changeTime}{beforeChange}'] },
-    { variants: ['{leaveEarlier} and be back by {changeTime}{beforeChange}'] },
+    { variants: ['{leaveEarlier}, and be back in by {changeTime}{beforeChange}'] },
   ],
   leaveEarlier: [
     { when: { earlierChange: 'now' }, variants: ['skip {earlierWaterways}'] },
-    { variants: ['leave {earlierWaterways} by {earlierTime}'] },
+    { variants: ['get off {earlierWaterways} by {earlierTime}'] },
   ],
   notLasting: [
     { when: { homeVerdict: 'go' }, variants: ["the good weather won't last"] },
@@ -65,6 +65,10 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
   nextWindow: [
     { when: { nextWindow: 'today' }, variants: ['{todayWindow}'] },
     {
+      when: { nextWindow: 'tomorrow', windowVerdict: 'go', windowSpan: 'all_day' },
+      variants: ['{daylightNote} tomorrow looks good {onHome} all day'],
+    },
+    {
       when: { nextWindow: 'tomorrow', windowVerdict: 'go' },
       variants: ['{daylightNote} your next good stretch {onHome} is tomorrow, {window}'],
     },
@@ -84,29 +88,37 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
   ],
   todayWindow: [
     {
+      when: { homeChange: ['now', 'soon', 'later'], windowVerdict: 'go' },
+      variants: ['the best stretch {onHome} is {window}'],
+    },
+    // A warning can be extended, and a forecast that missed this hour can miss the next.
+    { when: { homeChange: 'none', homeTopic: 'warning' }, variants: ['{checkAgain}'] },
+    { when: { homeChange: 'none', isWindowImminent: true }, variants: ['{checkAgain}'] },
+    {
       when: { windowVerdict: 'caution' },
       variants: ['your best chance {onHome} is {window}, with care'],
     },
-    {
-      when: { homeChange: ['now', 'soon', 'later'] },
-      variants: ['the best stretch {onHome} is {window}'],
-    },
-    { when: { homeTopic: 'wave' }, variants: ['{home} should lie down from {window}'] },
+    { when: { homeTopic: 'wave' }, variants: ['{home} should lie down {duringWindow}'] },
     {
       when: { homeTopic: ['wind', 'gust'] },
-      variants: ['the wind should ease {onHome} from {window}'],
+      variants: ['the wind should ease {onHome} {duringWindow}'],
     },
     {
       when: { homeTopic: ['visibility', 'thunder'] },
-      variants: ['{home} should be clear from {window}'],
+      variants: ['{home} should be clear {duringWindow}'],
     },
-    { variants: ['{home} looks good from {window}'] },
+    { variants: ['the forecast looks good {onHome} {duringWindow}'] },
+  ],
+  checkAgain: [{ variants: ['check again at {windowStart}, when {home} may be better'] }],
+  duringWindow: [
+    { when: { windowSpan: 'partial' }, variants: ['from {window}'] },
+    { variants: ['after {windowStart}'] },
   ],
   daylightNote: [
     { when: { homeChange: ['now', 'soon', 'later'] }, variants: [''] },
     { when: { homeVerdict: ['nogo', 'unknown'] }, variants: [''] },
-    { when: { daylight: 'ending' }, variants: ["there's under an hour of daylight left, and"] },
-    { when: { daylight: 'over' }, variants: ['the sun is down, and'] },
+    { when: { daylight: 'ending' }, variants: ["there's under an hour of daylight left;"] },
+    { when: { daylight: 'over' }, variants: ['the sun is down;'] },
     { variants: [''] },
   ],
 
@@ -117,6 +129,7 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
       when: { homeVerdict: 'nogo' },
       variants: ['we have no forecast to say when that will change'],
     },
+    { when: { homeTopic: 'no_wind' }, variants: [''] },
     { when: { nextWindow: 'no_forecast' }, variants: ['{noForecast}'] },
     { when: { isForecastComplete: false }, variants: ['{noForecast}'] },
     {
@@ -127,6 +140,11 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
     {
       when: { homeTopic: ['warnings_unchecked', 'retired_zone'] },
       variants: ['the forecast itself looks fine {onHome}'],
+    },
+    { when: { homeTopic: 'wave' }, variants: ["don't expect {home} to lie down today"] },
+    {
+      when: { homeTopic: ['wind', 'gust'] },
+      variants: ["the wind isn't forecast to let up today"],
     },
     { variants: ['expect much the same {onHome} for the rest of the day'] },
   ],

@@ -14,15 +14,15 @@ export const VISIBILITY_PHRASES: Phrasebook<ReasonTraits> = {
     {
       when: { isClearingForecast: true, verdict: 'nogo' },
       variants: [
-        '{visibilityClause}, so wait for it to lift, which the forecast puts around {clearingTime}',
-        '{visibilityClause} — too thick to run in, but forecast to clear around {clearingTime}',
+        "{visibilityClause}, so sit tight: it's forecast to clear around {clearingTime}",
+        '{visibilityClause} — too thick to run in, but due to lift around {clearingTime}',
       ],
     },
     {
       when: { isClearingForecast: true },
       variants: [
-        '{visibilityClause}, so go slow until it lifts, forecast for around {clearingTime}',
-        '{visibilityClause} — keep a sharp lookout until it clears, forecast for {clearingTime}',
+        "{visibilityClause}, so go slow or wait: it's forecast to clear around {clearingTime}",
+        '{visibilityClause} — keep a sharp lookout, though it should lift around {clearingTime}',
       ],
     },
     {

@@ -6,7 +6,7 @@ export const WARNING_PHRASES: Phrasebook<ReasonTraits> = {
   warningStatement: [
     {
       when: { detail: 'minimal' },
-      variants: ['{warning} until {warningEnd}', '{warning} ends {warningEnd}'],
+      variants: ['{warning} {warningPeriod}', 'a(n) {warning} {warningPeriod}'],
     },
     {
       when: { detail: ['brief', 'compact'], verdict: 'nogo' },
@@ -20,14 +20,14 @@ export const WARNING_PHRASES: Phrasebook<ReasonTraits> = {
       when: { warningKind: 'severe', waterwayType: ['river', 'icw'] },
       variants: [
         '{warningNotice} — even {waterway} is no shelter from this, so stay ashore',
-        'a(n) {warning} runs until {warningEnd}{second}, so stay off {waterway}, sheltered or not',
+        'a(n) {warning} runs {warningPeriod}{second}, so stay off {waterway}, sheltered or not',
       ],
     },
     {
       when: { warningKind: 'severe' },
       variants: [
         '{warningNotice} — no boat belongs {location}',
-        'a(n) {warning} runs until {warningEnd}{second}, so stay off {waterway}',
+        'a(n) {warning} runs {warningPeriod}{second}, so stay off {waterway}',
       ],
     },
     {
@@ -48,14 +48,14 @@ export const WARNING_PHRASES: Phrasebook<ReasonTraits> = {
       when: { warningKind: 'open_water' },
       variants: [
         '{warningNotice} — {waterway} has some shelter, but stay close to {launch}',
-        'a(n) {warning} runs until {warningEnd}{second}, so keep to the protected parts of {waterway}',
+        'a(n) {warning} runs {warningPeriod}{second}, so keep to the protected parts of {waterway}',
       ],
     },
     { variants: ['{warningOpening} — {warningAdvice}', '{warningClause}, so {warningAdvice}'] },
   ],
-  warningNotice: [{ variants: ['{warning} until {warningEnd}{second}'] }],
-  warningOpening: [{ variants: ['{warning} {location} until {warningEnd}{second}'] }],
-  warningClause: [{ variants: ['a(n) {warning} covers {waterway} until {warningEnd}{second}'] }],
+  warningNotice: [{ variants: ['{warning} {warningPeriod}{second}'] }],
+  warningOpening: [{ variants: ['{warning} {location} {warningPeriod}{second}'] }],
+  warningClause: [{ variants: ['a(n) {warning} covers {waterway} {warningPeriod}{second}'] }],
   warningAdvice: [
     {
       when: { warningKind: 'visibility' },

@@ -71,7 +71,7 @@ export const WAVE_PHRASES: Phrasebook<ReasonTraits> = {
       when: { margin: 'wide' },
       variants: [
         '{waveOpening} — far too much for {boat}',
-        '{waveSubject} [could easily|were more than enough to] {waveHazard}',
+        '{waveSubject} [are|were] downright dangerous in {boat}',
         '{waveClause}, and {boat} has no business out there',
       ],
     },
@@ -86,7 +86,7 @@ export const WAVE_PHRASES: Phrasebook<ReasonTraits> = {
       when: { wavePeriod: 'long', secondFactor: 'none' },
       variants: [
         '{waveClause}, too big for {boat} even at {period} apart',
-        '{waveOpening}, {period} apart — they may look lazy, but they are too much for {boat}',
+        "{waveOpening}, {period} apart — they may look lazy, but they're too much for {boat}",
       ],
     },
     {
@@ -109,17 +109,20 @@ export const WAVE_PHRASES: Phrasebook<ReasonTraits> = {
   waveOpening: [{ variants: ['[{waveNounPhrase}{second}|{waveClause}]'] }],
   waveSubject: [{ variants: ['{waveNounPhrase}{secondAside}'] }],
   waveNounPhrase: [
-    { when: { isForecast: true }, variants: ['forecast {waves} of {waveHeight} {where}'] },
-    { variants: ['{waves} of {waveHeight} {where}'] },
+    { when: { isForecast: true }, variants: ['forecast {waves} {waveSize} {where}'] },
+    { variants: ['{waves} {waveSize} {where}'] },
   ],
   waveClause: [
     {
       when: { isForecast: true },
-      variants: ['the forecast [has|had] {waves} of {waveHeight} {where}{second}'],
+      variants: ['the forecast [has|had] {waves} {waveSize} {where}{second}'],
     },
     { variants: ['{waves} [are|were] running {waveHeight} {where}{second}'] },
   ],
-  waves: [{ when: { wavePeriod: 'long' }, variants: ['swells'] }, { variants: ['waves'] }],
+  waves: [
+    { when: { wavePeriod: 'long', secondFactor: 'none' }, variants: ['swells'] },
+    { variants: ['waves'] },
+  ],
 
   waveEffect: [
     {
