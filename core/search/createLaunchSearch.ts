@@ -5,8 +5,9 @@ import type { LaunchKind } from '../schemas/launch';
 import type { Coordinates } from '../schemas/primitives';
 import type { SearchResult } from '../schemas/search';
 import { matchQuery, type QueryMatches } from './matchQuery';
-import { getNearness, getNearnessAtDistance, toUnitVector } from './nearness';
+import { createNearnessGetter, getNearnessAtDistance, toUnitVector } from './nearness';
 import { parseQuery } from './parseQuery';
+import { selectBest } from './selectBest';
 import { createTextIndex } from './textIndex';
 import { toSearchResult } from './toSearchResult';
 import { findZipCentroid, type ZipCentroids } from './zipCentroids';
@@ -27,24 +28,14 @@ const MAX_RESULT_COUNT = 50;
 const ZIP_RADIUS_MI = 50;
 const MIN_ZIP_NEARNESS = getNearnessAtDistance(ZIP_RADIUS_MI);
 
-/** Nearness spans 2, so these weights order by score, then by zip code, then by nearness. */
-const IN_ZIP_WEIGHT = 2;
-const SCORE_WEIGHT = 4;
+/** Nearness spans 2, so this puts the launches in a zip code ahead of all others. */
+const IN_ZIP_BONUS = 2;
 
-/** Finds the cutoff with a native numeric sort, which is far faster than a comparator on Hermes. */
-function selectHighest(
-  items: readonly number[],
-  getRank: (item: number) => number,
-  maxCount: number,
-): number[] {
-  const ranks = items.map(getRank);
-  const cutoff = new Float64Array(ranks).sort()[ranks.length - maxCount] ?? -Infinity;
-  return items
-    .filter((_, position) => (ranks[position] ?? -Infinity) >= cutoff)
-    .map((item) => ({ item, rank: getRank(item) }))
-    .sort((a, b) => b.rank - a.rank)
-    .slice(0, maxCount)
-    .map(({ item }) => item);
+function filterMatches(
+  { launchIndexes, scores }: QueryMatches,
+  predicate: (launchIndex: number) => boolean,
+): QueryMatches {
+  return { launchIndexes: launchIndexes.filter(predicate), scores };
 }
 
 export function createLaunchSearch(
@@ -54,27 +45,21 @@ export function createLaunchSearch(
   const { launches } = catalogIndex.catalog;
   const textIndex = createTextIndex(catalogIndex);
   const vectors = launches.map(toUnitVector);
-  const allLaunches: QueryMatches = { launchIndexes: [...launches.keys()], getScore: () => 0 };
+  const allLaunches: QueryMatches = {
+    launchIndexes: [...launches.keys()],
+    scores: new Uint16Array(launches.length),
+  };
 
-  function getLaunch(launchIndex: number): CatalogLaunch {
-    return requireDefined(launches[launchIndex], 'launch of a search match');
-  }
-
-  /** Without an origin, ties keep the catalog's order. */
-  function createNearnessGetter(origin: Coordinates | undefined): (launchIndex: number) => number {
-    if (!origin) return (launchIndex) => -launchIndex / launches.length;
-    const originVector = toUnitVector(origin);
-    return (launchIndex) =>
-      getNearness(originVector, requireDefined(vectors[launchIndex], 'launch position'));
+  function toResults(launchIndexes: number[], origin: Coordinates | undefined): SearchResult[] {
+    return launchIndexes.map((index) =>
+      toSearchResult(catalogIndex, requireDefined(launches[index], `launch ${index}`), origin),
+    );
   }
 
   function rankMatches(matches: QueryMatches, origin: Coordinates | undefined): SearchResult[] {
-    const getLaunchNearness = createNearnessGetter(origin);
-    return selectHighest(
-      matches.launchIndexes,
-      (index) => matches.getScore(index) * SCORE_WEIGHT + getLaunchNearness(index),
-      MAX_RESULT_COUNT,
-    ).map((index) => toSearchResult(catalogIndex, getLaunch(index), origin));
+    // Without an origin, ties keep the catalog's order.
+    const getNearness = origin ? createNearnessGetter(vectors, origin) : (index: number) => -index;
+    return toResults(selectBest(matches, getNearness, MAX_RESULT_COUNT), origin);
   }
 
   function rankMatchesAroundZip(matches: QueryMatches, zip: string): SearchResult[] {
@@ -83,28 +68,19 @@ export function createLaunchSearch(
       findZipCentroid(zipCentroids, zip) ?? launches.find((launch) => launch.zip === zip);
     if (!center) return [];
 
-    const getLaunchNearness = createNearnessGetter(center);
-    const getZipNearness = (index: number): number =>
-      getLaunchNearness(index) + (launches[index]?.zip === zip ? IN_ZIP_WEIGHT : 0);
-    return selectHighest(
-      matches.launchIndexes.filter((index) => getZipNearness(index) >= MIN_ZIP_NEARNESS),
-      (index) => matches.getScore(index) * SCORE_WEIGHT + getZipNearness(index),
-      launches.length,
-    ).map((index) => toSearchResult(catalogIndex, getLaunch(index), center));
+    const getCenterNearness = createNearnessGetter(vectors, center);
+    const getNearness = (index: number): number =>
+      getCenterNearness(index) + (launches[index]?.zip === zip ? IN_ZIP_BONUS : 0);
+    const nearbyMatches = filterMatches(matches, (index) => getNearness(index) >= MIN_ZIP_NEARNESS);
+    return toResults(selectBest(nearbyMatches, getNearness, Infinity), center);
   }
 
   return ({ query, kind, origin }) => {
     const { zip, words } = parseQuery(query);
-    const matchesEveryLaunch = zip ? words.length === 0 : query.trim() === '';
-    const { launchIndexes, getScore } = matchesEveryLaunch
-      ? allLaunches
-      : matchQuery(textIndex, words);
-    const matches = {
-      launchIndexes: kind
-        ? launchIndexes.filter((index) => launches[index]?.kind === kind)
-        : launchIndexes,
-      getScore,
-    };
+    const textMatches = words ? matchQuery(textIndex, words) : allLaunches;
+    const matches = kind
+      ? filterMatches(textMatches, (index) => launches[index]?.kind === kind)
+      : textMatches;
     return zip ? rankMatchesAroundZip(matches, zip) : rankMatches(matches, origin);
   };
 }

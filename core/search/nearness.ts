@@ -3,7 +3,7 @@ import { degreesToRadians, lengthToRadians } from '@turf/helpers';
 import type { Coordinates } from '../schemas/primitives';
 
 /** A position on the unit sphere. Comparing two takes no trigonometry. */
-export interface UnitVector {
+interface UnitVector {
   x: number;
   y: number;
   z: number;
@@ -19,9 +19,16 @@ export function toUnitVector({ lat, lon }: Coordinates): UnitVector {
   };
 }
 
-/** Returns the cosine of the arc between `a` and `b`: 1 for the same position, -1 for opposite. */
-export function getNearness(a: UnitVector, b: UnitVector): number {
-  return a.x * b.x + a.y * b.y + a.z * b.z;
+/** Nearness is the cosine of the arc from `origin`: 1 at the origin, -1 opposite it. */
+export function createNearnessGetter(
+  vectors: readonly UnitVector[],
+  origin: Coordinates,
+): (index: number) => number {
+  const { x, y, z } = toUnitVector(origin);
+  return (index) => {
+    const vector = vectors[index];
+    return vector ? x * vector.x + y * vector.y + z * vector.z : -1;
+  };
 }
 
 export function getNearnessAtDistance(distanceMi: number): number {

@@ -1,9 +1,10 @@
-import { splitWords } from './words';
+import { splitWords, STOP_WORDS } from './words';
 
 export interface ParsedQuery {
   /** A complete five-digit zip code. A partial one stays in `words`. */
   zip: string | undefined;
-  words: string[];
+  /** Undefined when the query has no text to match, as with a blank query or a zip code alone. */
+  words: string[] | undefined;
 }
 
 const DIGIT_SEPARATORS = /[\s.,\u2010-\u2015-]/g;
@@ -12,15 +13,15 @@ const DIGIT_SEPARATORS = /[\s.,\u2010-\u2015-]/g;
 const ZIP_ALONE = /^(\d{5})\d{0,4}$/;
 const ZIP_AMONG_WORDS = /\b(\d{5})(?:-\d{1,4}| ?\d{4})?\b/;
 
-/** Removed as a phrase, because "me" alone is Maine. */
-const NEAR_ME = /\bnear me?\b/i;
+/** Removed as phrases, because "me" alone is Maine. */
+const FILLER_PHRASES = /\b(near ?me?|nearby|zip ?code)\b/gi;
 
 export function parseQuery(query: string): ParsedQuery {
-  const zipAlone = ZIP_ALONE.exec(query.replace(DIGIT_SEPARATORS, ''))?.[1];
-  if (zipAlone) return { zip: zipAlone, words: [] };
+  const text = query.normalize('NFKC').replace(FILLER_PHRASES, ' ').trim();
+  const zipAlone = ZIP_ALONE.exec(text.replace(DIGIT_SEPARATORS, ''))?.[1];
+  if (zipAlone || text === '') return { zip: zipAlone, words: undefined };
 
-  return {
-    zip: ZIP_AMONG_WORDS.exec(query)?.[1],
-    words: splitWords(query.replace(ZIP_AMONG_WORDS, ' ').replace(NEAR_ME, 'near')),
-  };
+  const zip = ZIP_AMONG_WORDS.exec(text)?.[1];
+  const words = splitWords(text.replace(ZIP_AMONG_WORDS, ' '));
+  return { zip, words: zip && words.every((word) => STOP_WORDS.has(word)) ? undefined : words };
 }

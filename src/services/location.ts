@@ -3,6 +3,7 @@ import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
+  type LocationObject,
   PermissionStatus,
   type PermissionResponse,
   requestForegroundPermissionsAsync,
@@ -31,19 +32,17 @@ export async function requestLocationPermission(): Promise<LocationPermission> {
   return toLocationPermission(await requestForegroundPermissionsAsync());
 }
 
+function getCurrentFix(mayShowUserSettingsDialog: boolean): Promise<LocationObject> {
+  const fix = getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog });
+  return pTimeout(fix, { milliseconds: POSITION_TIMEOUT_MS });
+}
+
 /**
  * Rejects when location services are off or no position arrives in time.
  * With `mayPrompt`, Android offers to switch location services on.
  */
 export async function getDevicePosition(mayPrompt: boolean): Promise<Coordinates> {
-  const { coords } =
-    (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-    (await pTimeout(
-      getCurrentPositionAsync({
-        accuracy: Accuracy.Balanced,
-        mayShowUserSettingsDialog: mayPrompt,
-      }),
-      { milliseconds: POSITION_TIMEOUT_MS },
-    ));
+  const recentFix = await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
+  const { coords } = recentFix ?? (await getCurrentFix(mayPrompt));
   return { lat: coords.latitude, lon: coords.longitude };
 }
