@@ -45,7 +45,6 @@ export interface ConditionsService {
 interface ConditionsDependencies extends Omit<FeedCacheDependencies, 'clients'> {
   settings: Pick<Settings, 'contactEmail' | 'ndbcUrl' | 'coopsUrl' | 'nwsUrl'>;
   catalog: Pick<CatalogIndex, 'stationsById'>;
-  requestTimeoutMs?: number;
 }
 
 interface Snapshot {
@@ -55,18 +54,18 @@ interface Snapshot {
 
 /** Well inside the app's 10 s request timeout. */
 const DEFAULT_TIMEOUT_MS = 4 * SECOND_MS;
-const DEFAULT_REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** Today, tomorrow, and the day that becomes tomorrow when a cached copy passes midnight. */
 const DEFAULT_DAY_COUNT = 3;
 const MAX_SNAPSHOT_AGE_MS = 30 * SECOND_MS;
 const MAX_SNAPSHOT_COUNT = 1000;
 
 function openFeedCache(dependencies: ConditionsDependencies): FeedCache {
-  const { settings, clock, requestTimeoutMs = DEFAULT_REQUEST_TIMEOUT_MS } = dependencies;
+  const { settings, clock } = dependencies;
   // The weather service refuses a request whose User-Agent names no application and contact.
   const userAgent = `RampCall (${settings.contactEmail})`;
   const createClient = (origin: string): ProviderClient =>
-    createProviderClient({ origin, userAgent, clock, requestTimeoutMs });
+    createProviderClient({ origin, userAgent, clock, requestTimeoutMs: REQUEST_TIMEOUT_MS });
 
   return createFeedCache({
     ...dependencies,

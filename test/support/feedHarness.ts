@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { onTestFinished } from 'vitest';
 
 import { buildLaunch, NEARSHORE, SKIFF } from './conditionsFixtures';
+import { buildCalmResponses, SAMPLE_TIME } from './feedSamples';
 import type { Conditions } from '../../core/schemas/conditions';
 import type { Station } from '../../core/schemas/launch';
 import { assessCurrent } from '../../core/verdict/assessCurrent';
@@ -14,21 +15,20 @@ import { createConditionsService } from '../../server/conditions/conditionsServi
 /** A 200 response's body, an error status, or a function that resolves with either. */
 type StubResponse = string | number | (() => Promise<string | number>);
 
-export const NEVER_RESPOND = () => new Promise<never>(() => {});
+export const waitForever = () => new Promise<never>(() => {});
 
 /** One nearshore waterway in AMZ452, with wind from SAUF1 and waves from 41117. */
 export const LAUNCH = buildLaunch({ waterways: [NEARSHORE] });
 export const WIND_STATION_PATH = '/data/realtime2/SAUF1.txt';
-export const WAVE_STATION_PATH = '/data/realtime2/41117.txt';
 export const TIDES_PATH = '/api/prod/datagetter';
 export const LAUNCH_POINT_PATH = `/points/${LAUNCH.lat},${LAUNCH.lon}`;
 
-const STATIONS: Station[] = [
+export const STATIONS: Station[] = [
   { id: 'SAUF1', name: 'St. Augustine pier', kind: 'shore', lat: 29.857, lon: -81.264 },
   { id: '41117', name: 'St. Augustine buoy', kind: 'buoy', lat: 30, lon: -81.08 },
 ];
 
-function createMemoryStore(): FeedStore {
+export function createMemoryStore(): FeedStore {
   const entries = new Map();
   return {
     readEntry: async (feed, key) => entries.get(`${feed.name}/${key}`),
@@ -38,7 +38,7 @@ function createMemoryStore(): FeedStore {
 }
 
 /** Answers with the response of the longest matching path prefix, or with 404. */
-async function startStubProvider(responses: Record<string, StubResponse>) {
+export async function startStubProvider(responses: Record<string, StubResponse>) {
   const requests: IncomingMessage[] = [];
   const server = createServer(async (request, response) => {
     requests.push(request);
@@ -64,7 +64,6 @@ interface HarnessOptions {
   responses: Record<string, StubResponse>;
   store?: FeedStore;
   stations?: Station[];
-  requestTimeoutMs?: number;
 }
 
 /** Runs the production fetchers against given responses on a stopped clock, until the test ends. */
@@ -81,7 +80,6 @@ export async function startFeedHarness(options: HarnessOptions) {
       clock: { now: () => now },
       log: { warn: () => {} },
       store,
-      requestTimeoutMs: options.requestTimeoutMs,
     });
     onTestFinished(service.close);
     return service;
@@ -97,6 +95,15 @@ export async function startFeedHarness(options: HarnessOptions) {
     getConditions: (launch = LAUNCH) => service.getConditions(launch),
     getWaterway: async (launch = LAUNCH) => (await service.getConditions(launch)).waterways[0],
   };
+}
+
+/** Starts at `SAMPLE_TIME` on a calm day. `responses` replace the calm ones, by path prefix. */
+export function startCalmHarness(
+  responses: HarnessOptions['responses'] = {},
+  options: Pick<HarnessOptions, 'store'> = {},
+) {
+  const allResponses = { ...buildCalmResponses(), ...responses };
+  return startFeedHarness({ ...options, time: SAMPLE_TIME, responses: allResponses });
 }
 
 /** Returns a 16 ft skiff's current verdict on each waterway. */

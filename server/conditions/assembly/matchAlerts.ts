@@ -99,9 +99,8 @@ export function isUndecidable(alert: Alert, land: LandArea): boolean {
 
 /** True unless the area of a malformed alert is known to exclude the waterway and the launch. */
 export function canCover(area: AlertArea, waterway: Waterway, land: LandArea): boolean {
-  const isAnywhere = area.zoneIds.length === 0 && area.polygon === null;
   return (
-    isAnywhere ||
+    area.zoneIds.length === 0 ||
     isInPolygon(area, [waterway.point, ...land.points]) ||
     findSharedZone(area, [...waterway.marineZones, ...land.zoneIds]) !== undefined ||
     (!land.isResolved && isInState(area, land.state))

@@ -3,7 +3,11 @@ import type { Feed } from '../feeds/feed';
 
 /** The reads for one launch. They share one deadline, so chained reads do not add up timeouts. */
 export interface FeedReader {
-  read<Value>(feed: Feed<Value>, key: string): Promise<CacheEntry<Value> | undefined>;
+  read<Value>(
+    feed: Feed<Value>,
+    key: string,
+    maxAgeMs?: number,
+  ): Promise<CacheEntry<Value> | undefined>;
   /** One result for each feed and key read so far. */
   listResults(): FeedResult[];
 }
@@ -19,9 +23,9 @@ export function createFeedReader(cache: FeedCache, options: FeedReaderOptions): 
   const results = new Map<string, FeedResult>();
 
   return {
-    async read(feed, key) {
+    async read(feed, key, maxAgeMs = feed.maxAgeMs) {
       const result = await cache.read(feed, key, {
-        maxAgeMs: feed.kind === 'live' ? Math.min(feed.maxAgeMs, options.maxAgeMs) : feed.maxAgeMs,
+        maxAgeMs: feed.kind === 'live' ? Math.min(maxAgeMs, options.maxAgeMs) : maxAgeMs,
         timeoutMs: Math.max(1, deadline - performance.now()),
       });
       results.set(`${feed.name}/${key}`, result);

@@ -18,7 +18,7 @@ export interface Alert extends AlertArea, Omit<Warning, 'id' | 'zone' | 'scope' 
 
 export interface ActiveAlerts {
   alerts: Alert[];
-  /** Where a malformed alert applies. An area without zones and polygon could be anywhere. */
+  /** Where a malformed alert applies. An area without zones could be anywhere. */
   malformedAreas: AlertArea[];
 }
 
