@@ -1,11 +1,11 @@
 import { find as findTimeZones } from 'geo-tz';
 
+import { findTideStationId } from './tideStations';
 import { getDistanceMi } from '../core/distance';
 import { requireDefined } from '../core/requireDefined';
 import type { Camera, CatalogLaunch } from '../core/schemas/catalog';
 import type { LaunchSummary, Waterway } from '../core/schemas/launch';
 import type { Coordinates } from '../core/schemas/primitives';
-import { findTideStationId } from './tideStations';
 
 const MAX_CAMERA_DISTANCE_MI = 25;
 

@@ -1,8 +1,8 @@
 import { nearest, type Station, stationsById } from '@neaps/tide-database';
 
+import { requireDefined } from '../core/requireDefined';
 import type { Waterway } from '../core/schemas/launch';
 import type { Coordinates } from '../core/schemas/primitives';
-import { requireDefined } from '../core/requireDefined';
 
 const NOAA_ID_PREFIX = 'noaa/';
 

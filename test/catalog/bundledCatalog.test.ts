@@ -7,11 +7,11 @@ import { stationsById as tideStationsById } from '@neaps/tide-database';
 import { describe, expect, it } from 'vitest';
 import zipcodes from 'zipcodes';
 
+import { createTemporaryDirectory } from './temporaryDirectory';
 import { readGuide } from '../../catalog/guide/readGuide';
 import { createCatalogIndex } from '../../core/catalog/catalogIndex';
 import { getDistanceMi } from '../../core/distance';
 import { catalogSchema } from '../../core/schemas/catalog';
-import { createTemporaryDirectory } from './temporaryDirectory';
 
 const COASTAL_STATES =
   'AK AL CA CT DE FL GA HI IL IN LA MA MD ME MI MN MS NC NH NJ NY OH OR PA RI SC TX VA WA WI';

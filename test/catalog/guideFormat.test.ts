@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { stringify } from 'yaml';
 
+import { createTemporaryDirectory } from './temporaryDirectory';
 import { buildBundledCatalog } from '../../catalog/guide/buildBundledCatalog';
 import { readGuide } from '../../catalog/guide/readGuide';
-import { createTemporaryDirectory } from './temporaryDirectory';
 
 const STATIONS = {
   PIER1: { name: 'Test pier', kind: 'shore', position: [29.86, -81.26] },

@@ -1,12 +1,12 @@
 import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
+import { createTemporaryDirectory } from './temporaryDirectory';
 import { readFwcRamps } from '../../catalog/sources/fwcRamps';
 import { readMarineZones } from '../../catalog/sources/marineZones';
 import { readNdbcStations } from '../../catalog/sources/ndbcStations';
 import { readOsmMarinas, readOsmSlipways } from '../../catalog/sources/osmSites';
 import { readUsgsRamps } from '../../catalog/sources/usgsRamps';
-import { createTemporaryDirectory } from './temporaryDirectory';
 
 const USGS_HEADER = 'Latitude,Longitude,AccessName,OriginalWB,Type';
 
