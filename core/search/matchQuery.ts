@@ -11,7 +11,7 @@ export interface QueryMatches {
 const WHOLE_NAME_BONUS = 12;
 
 /** A shorter name would be found inside too many unrelated queries. */
-const MIN_CONTAINED_NAME_LENGTH = 6;
+const MIN_CONTAINED_LENGTH = 6;
 
 const OPTIONAL_WORDS = [...STOP_WORDS, ...DESCRIPTIVE_WORDS];
 
@@ -29,25 +29,30 @@ function listLaunchesMatchingAll(terms: readonly Term[]): number[] {
   );
 }
 
-/** Compares letter counts, which holds for any word order or spacing. */
-function filterByWholeName(
-  { launchCount, nameLengths }: TextIndex,
+/** One letter may be missing from a whole name: a possessive "s" or a typo. */
+function getWholeNameLength({ nameLengths }: TextIndex, launchIndex: number): number {
+  return (nameLengths[launchIndex] ?? 0) - 1;
+}
+
+/** Counts the letters of `terms` that are in each name, which suits any word order or spacing. */
+function filterByNameCoverage(
+  { launchCount }: TextIndex,
   terms: readonly Term[],
   launchIndexes: readonly number[],
+  getRequiredLength: (launchIndex: number) => number,
 ): number[] {
   const coveredLengths = new Uint16Array(launchCount);
-  const wholeNameIndexes = new Set<number>();
+  const coveredIndexes = new Set<number>();
   for (const { word, nameFlags } of terms.filter(isSignificantTerm)) {
     const wordLength = expandAbbreviation(word).length;
     launchIndexes.forEach((launchIndex) => {
       if (nameFlags[launchIndex] === 0) return;
       const coveredLength = (coveredLengths[launchIndex] ?? 0) + wordLength;
       coveredLengths[launchIndex] = coveredLength;
-      // One letter may be missing: a possessive "s" or a typo.
-      if (coveredLength + 1 >= (nameLengths[launchIndex] ?? 0)) wholeNameIndexes.add(launchIndex);
+      if (coveredLength >= getRequiredLength(launchIndex)) coveredIndexes.add(launchIndex);
     });
   }
-  return [...wholeNameIndexes];
+  return [...coveredIndexes];
 }
 
 /** Also omits a word that is still being typed: "vilano bo" is the start of "vilano boat ramp". */
@@ -55,12 +60,13 @@ function omitOptionalWords(terms: readonly Term[]): readonly Term[] {
   return terms.filter(({ word }) => !OPTIONAL_WORDS.some((optional) => optional.startsWith(word)));
 }
 
-function listLaunchesNamedInQuery(index: TextIndex, terms: readonly Term[]): number[] {
-  const candidates = omitOptionalWords(terms)
-    .filter(isSignificantTerm)
-    .flatMap(({ launchIndexes }) => launchIndexes);
-  return filterByWholeName(index, terms, [...new Set(candidates)]).filter(
-    (launchIndex) => (index.nameLengths[launchIndex] ?? 0) >= MIN_CONTAINED_NAME_LENGTH,
+/** Finds the names that have half of the query's distinctive letters, or that it has in full. */
+function listPartialNameMatches(index: TextIndex, terms: readonly Term[]): number[] {
+  const distinctiveTerms = omitOptionalWords(terms).filter(isSignificantTerm);
+  const halfLength = distinctiveTerms.reduce((sum, { word }) => sum + word.length, 0) / 2;
+  const candidates = new Set(distinctiveTerms.flatMap(({ launchIndexes }) => launchIndexes));
+  return filterByNameCoverage(index, distinctiveTerms, [...candidates], (launchIndex) =>
+    Math.min(halfLength, Math.max(getWholeNameLength(index, launchIndex), MIN_CONTAINED_LENGTH)),
   );
 }
 
@@ -76,7 +82,7 @@ function listMatchingLaunches(index: TextIndex, terms: readonly Term[]): number[
   const withoutOptionalWords = listLaunchesMatchingAll(omitOptionalWords(terms));
   if (withoutOptionalWords.length > 0) return withoutOptionalWords;
 
-  return listLaunchesNamedInQuery(index, terms);
+  return listPartialNameMatches(index, terms);
 }
 
 /** Matches `words` in any order. */
@@ -85,9 +91,10 @@ export function matchQuery(index: TextIndex, words: readonly string[]): QueryMat
   const launchIndexes = listMatchingLaunches(index, terms);
 
   const scores = new Uint16Array(index.launchCount);
-  for (const launchIndex of filterByWholeName(index, terms, launchIndexes)) {
-    scores[launchIndex] = WHOLE_NAME_BONUS;
-  }
+  const wholeNameIndexes = filterByNameCoverage(index, terms, launchIndexes, (launchIndex) =>
+    getWholeNameLength(index, launchIndex),
+  );
+  for (const launchIndex of wholeNameIndexes) scores[launchIndex] = WHOLE_NAME_BONUS;
   for (const { scores: termScores } of terms) {
     launchIndexes.forEach((launchIndex) => {
       scores[launchIndex] = (scores[launchIndex] ?? 0) + (termScores[launchIndex] ?? 0);

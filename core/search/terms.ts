@@ -49,8 +49,14 @@ function addPhraseMatches(term: Term, quality: Quality, phrases: readonly Phrase
   });
 }
 
-function listPhrases(index: TextIndex, words: readonly string[]): Phrase[] {
-  return ([] as Phrase[]).concat(...words.map((word) => index.phrasesByWord.get(word) ?? []));
+/** On its own, "marina" or "ramp" matches the kind, not the names that contain it. */
+function listPhrases({ phrasesByWord }: TextIndex, words: readonly string[]): Phrase[] {
+  const phraseLists = words.map((word) => {
+    const phrases = phrasesByWord.get(word) ?? [];
+    return KIND_WORDS.has(word) ? phrases.filter(({ field }) => field === 'kind') : phrases;
+  });
+  // `concat` copies whole arrays, where `flat` visits each element.
+  return ([] as Phrase[]).concat(...phraseLists);
 }
 
 /** Finds the phrases in which the word `first` is followed by `rest`, whatever its spacing. */
@@ -58,7 +64,7 @@ function listSequencePhrases(index: TextIndex, first: string, rest: string): Phr
   const firstWord = expandAbbreviation(first);
   const asTyped = firstWord + rest;
   const expanded = firstWord + expandAbbreviation(rest);
-  return listPhrases(index, [firstWord]).filter(
+  return (index.phrasesByWord.get(firstWord) ?? []).filter(
     ({ joinedWords }) => joinedWords.includes(asTyped) || joinedWords.includes(expanded),
   );
 }
@@ -70,13 +76,9 @@ function createTerm(index: TextIndex, word: string): Term {
     scores: new Uint8Array(index.launchCount),
     nameFlags: new Uint8Array(index.launchCount),
   };
-  if (KIND_WORDS.has(word)) {
-    const kindPhrases = listPhrases(index, [word]).filter(({ field }) => field === 'kind');
-    addPhraseMatches(term, 'exact', kindPhrases);
-    return term;
-  }
-
   addPhraseMatches(term, 'exact', listPhrases(index, listEquivalentWords(word)));
+  if (KIND_WORDS.has(word)) return term;
+
   const longerWords = listCompletions(index.vocabulary, word).filter((other) => other !== word);
   addPhraseMatches(term, 'prefix', listPhrases(index, longerWords));
   // Words run together: "keywest" finds "Key West".

@@ -31,11 +31,13 @@ interface FieldReader {
   tokenize: (value: string) => string[];
 }
 
+/** Most reaches of the Intracoastal go by a local name, which has none of these words. */
+const ICW_WORDS = ['intracoastal', 'intercoastal', 'icw'];
+
 function createFieldReaders({ waterwaysById }: CatalogIndex): FieldReader[] {
   function tokenizeWaterway(waterwayId: string): string[] {
     const waterway = requireDefined(waterwaysById.get(waterwayId), `waterway ${waterwayId}`);
-    // Most reaches of the Intracoastal go by a local name.
-    return tokenizeCatalogText(waterway.type === 'icw' ? `${waterway.name} ICW` : waterway.name);
+    return [...tokenizeCatalogText(waterway.name), ...(waterway.type === 'icw' ? ICW_WORDS : [])];
   }
   function tokenizeState(code: string): string[] {
     return [...tokenizeCatalogText(STATE_NAMES[code] ?? ''), code.toLowerCase()];

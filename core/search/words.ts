@@ -29,21 +29,40 @@ const ABBREVIATIONS = new Map(
   }),
 );
 
+const NUMERALS_BY_WORD = Object.entries({
+  two: '2',
+  three: '3',
+  four: '4',
+  five: '5',
+  six: '6',
+  seven: '7',
+  eight: '8',
+  nine: '9',
+  ten: '10',
+  first: '1st',
+  second: '2nd',
+  third: '3rd',
+  fourth: '4th',
+  fifth: '5th',
+  sixth: '6th',
+  seventh: '7th',
+  eighth: '8th',
+  ninth: '9th',
+  tenth: '10th',
+});
+
 /** Too ambiguous to expand in the catalog: in a query they are further readings of the word. */
-const QUERY_ALIASES = new Map(
-  Object.entries({
-    co: 'county',
-    e: 'east',
+const QUERY_ALIASES = new Map([
+  ...NUMERALS_BY_WORD,
+  ...NUMERALS_BY_WORD.map(([word, numeral]) => [numeral, word] as const),
+  ...Object.entries({
     jax: 'jacksonville',
-    n: 'north',
     nola: 'orleans',
     pt: 'port',
-    s: 'south',
     sf: 'francisco',
     st: 'street',
-    w: 'west',
   }),
-);
+]);
 
 export const WORDS_BY_KIND: Readonly<Record<LaunchKind, readonly string[]>> = {
   ramp: ['ramp', 'ramps', 'boatramp', 'launch', 'launches'],
@@ -59,8 +78,8 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
 
 /** Words that people add to a name from memory. They are optional when nothing matches with them. */
 export const DESCRIPTIVE_WORDS: readonly string[] = (
-  'access area avenue basin bay beach bridge city county creek dock harbor inlet island lake ' +
-  'landing municipal park pier river road state street town yacht'
+  'access area avenue basin bay beach bridge causeway city county creek dock harbor inlet island ' +
+  'lake landing municipal park pier river road state street town yacht'
 ).split(' ');
 
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`´‘’ʻʼ]/g;

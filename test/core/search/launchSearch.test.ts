@@ -29,7 +29,7 @@ const LAUNCHES = [
   { ...ANNAPOLIS, name: 'Truxtun Park', waterwayIds: ['severn'] },
   { ...ANNAPOLIS, name: 'Sandy Point State Park', lat: 39.01 },
   { ...ANNAPOLIS, name: 'Bert Jabin Yacht Yard', kind: 'marina' },
-  { ...ANNAPOLIS, name: 'Main St. Ramp' },
+  { ...ANNAPOLIS, name: '10th St. Ramp' },
   { ...FORT_PIERCE, name: "Moore's Creek Ramp" },
   { ...FORT_PIERCE, name: 'Saint Lucie Landing' },
   { ...FORT_PIERCE, name: 'Black Pt. Marina' },
@@ -83,24 +83,32 @@ describe('matching', () => {
     ['St. for Saint', 'st. lucie', 'Saint Lucie Landing'],
     ['Saint for St.', 'saint augustine conch', 'Conch House Marina'],
     ['a half-typed Saint for St.', 'conch sain', 'Conch House Marina'],
-    ['Street for St.', 'street', 'Main St. Ramp'],
+    ['Street for St.', 'street', '10th St. Ramp'],
     ['Ft. for Fort', 'ft pierce landing', 'Saint Lucie Landing'],
     ['Pt. for Point', 'sandy pt', 'Sandy Point State Park'],
     ['Point for Pt.', 'black point', 'Black Pt. Marina'],
     ['an abbreviation run together', 'stlucie', 'Saint Lucie Landing'],
     ['filler words', 'the public boat ramp at mayport', 'Mayport Ramp'],
     ['a descriptive word that the name lacks', 'sandy point beach', 'Sandy Point State Park'],
-    ['a whole name among unknown words', 'vilano causeway', 'Vilano Ramp'],
+    ['a whole name among unknown words', 'vilano oceanside', 'Vilano Ramp'],
+    ['part of a name beside an unknown word', 'jabin boys', 'Bert Jabin Yacht Yard'],
+    ['the wrong kind beside a name', 'truxtun marina', 'Truxtun Park'],
+    ['a number in words', 'tenth', '10th St. Ramp'],
   ])('accepts %s: "%s"', (_, query, expectedName) => {
     expect(findNames(query)).toEqual([expectedName]);
   });
 
-  it.each(['icw', 'ICW', 'intracoastal', 'Intracoastal Waterway', 'intercoastal', 'intra'])(
-    'finds the Intracoastal under its local name for "%s"',
-    (query) => {
-      expect(findNames(query)).toEqual(['Vilano Ramp', 'Lighthouse Park']);
-    },
-  );
+  it.each([
+    'icw',
+    'ICW',
+    'intracoastal',
+    'Intracoastal Waterway',
+    'intercoastal',
+    'intra',
+    'interc',
+  ])('finds the Intracoastal under its local name for "%s"', (query) => {
+    expect(findNames(query)).toEqual(['Vilano Ramp', 'Lighthouse Park']);
+  });
 
   it.each(['zzzz', 'zzzz marina', 'lake tahoe', 'denver boat ramp', '???', '.*', 'constructor'])(
     'finds nothing for "%s"',
