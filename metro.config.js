@@ -10,4 +10,8 @@ config.transformer.getTransformOptions = async () => ({
 // The bundled basemap's tile archive and glyphs.
 config.resolver.assetExts.push('pmtiles', 'pbf');
 
+// Metro inlines this variable without adding it to its cache key, so a build could ship the
+// previous build's address.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = config;
