@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Favorite } from '../../core/schemas/account';
 import { BoatPicker } from '../features/conditions/BoatPicker';
@@ -10,9 +9,8 @@ import { TodayHeader } from '../features/today/TodayHeader';
 import { useLaunchConditions } from '../hooks/useLaunchConditions';
 import { translate } from '../i18n/translate';
 import { selectActiveFavorite, useAccountStore } from '../store/accountStore';
-import { SPACING } from '../theme/tokens';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { MenuCard } from '../ui/MenuCard';
 import { MenuRow } from '../ui/MenuRow';
 import { Screen } from '../ui/Screen';
 
@@ -38,7 +36,7 @@ function ActiveLaunch({ favorite }: { favorite: Favorite }): ReactElement {
     >
       <ConditionsContent launchConditions={launchConditions} />
       {launchConditions.snapshot && (
-        <Card style={styles.launchLink}>
+        <MenuCard>
           <MenuRow
             title={translate('today.launchPage.title')}
             subtitle={translate('today.launchPage.subtitle')}
@@ -46,7 +44,7 @@ function ActiveLaunch({ favorite }: { favorite: Favorite }): ReactElement {
             onPress={() => navigation.navigate('LaunchDetail', { launchId })}
             testID="today.launchPage"
           />
-        </Card>
+        </MenuCard>
       )}
     </ConditionsLayout>
   );
@@ -70,7 +68,3 @@ function NoLaunch(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  launchLink: { marginTop: SPACING.md, paddingVertical: SPACING.xs },
-});

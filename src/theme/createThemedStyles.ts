@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Palette } from './palettes';
 import { useTheme } from './ThemeContext';
@@ -10,7 +10,7 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   const stylesByPalette = new Map<Palette, Styles>();
 
   function getStyles(colors: Palette): Styles {
-    const styles = stylesByPalette.get(colors) ?? buildStyles(colors);
+    const styles = stylesByPalette.get(colors) ?? StyleSheet.create(buildStyles(colors));
     stylesByPalette.set(colors, styles);
     return styles;
   }

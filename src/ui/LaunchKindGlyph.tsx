@@ -18,8 +18,8 @@ export function LaunchKindGlyph({ kind, size = 40, testID }: LaunchKindGlyphProp
   const paths = LAUNCH_GLYPH_PATHS[kind];
   return (
     <View aria-hidden testID={testID}>
-      <Svg width={size} height={size} viewBox="-8 -8 40 40">
-        <Circle cx={12} cy={12} r={20} fill={kind === 'ramp' ? colors.accent : colors.marina} />
+      <Svg width={size} height={size} viewBox="-6 -6 36 36">
+        <Circle cx={12} cy={12} r={18} fill={kind === 'ramp' ? colors.accent : colors.marina} />
         <Path d={paths.fill} fill={colors.onAccent} />
         <Path
           d={paths.stroke}

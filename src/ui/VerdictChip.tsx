@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { VERDICT_ICONS } from './verdictIcons';
 import type { Verdict } from '../../core/schemas/status';
 import { translate } from '../i18n/translate';
+import type { ColorName } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
 
@@ -13,6 +14,12 @@ const SIZES = {
   large: { iconSize: 20, textVariant: 'section' },
   small: { iconSize: 15, textVariant: 'captionStrong' },
 } as const;
+
+interface ChipColors {
+  content: ColorName;
+  border: ColorName;
+  fill?: ColorName;
+}
 
 interface VerdictChipProps {
   verdict: Verdict;
@@ -30,19 +37,27 @@ export function VerdictChip({
 }: VerdictChipProps): ReactElement {
   const { colors } = useTheme();
   const { iconSize, textVariant } = SIZES[size];
-  const contentColor = isStale ? verdict : 'onVerdict';
-  const backgroundColor = isStale ? 'transparent' : colors[verdict];
+  const { content, border, fill } = getChipColors(verdict, isStale);
+  const backgroundColor = fill ? colors[fill] : 'transparent';
   return (
     <View
-      style={[styles.chip, styles[size], { borderColor: colors[verdict], backgroundColor }]}
+      style={[styles.chip, styles[size], { borderColor: colors[border], backgroundColor }]}
       testID={testID}
     >
-      <Icon name={VERDICT_ICONS[verdict]} size={iconSize} color={contentColor} />
-      <Text variant={textVariant} color={contentColor}>
+      <Icon name={VERDICT_ICONS[verdict]} size={iconSize} color={content} />
+      <Text variant={textVariant} color={content}>
         {translate(`verdict.${verdict}`)}
       </Text>
     </View>
   );
+}
+
+function getChipColors(verdict: Verdict, isStale: boolean): ChipColors {
+  if (isStale) return { content: verdict, border: verdict };
+  if (verdict === 'caution') {
+    return { content: 'onCautionChip', border: 'cautionGraphic', fill: 'cautionChip' };
+  }
+  return { content: 'onVerdict', border: verdict, fill: verdict };
 }
 
 const styles = StyleSheet.create({

@@ -4,10 +4,10 @@ export const LAUNCH_GLYPH_STROKE_WIDTH = 2;
 
 /** SVG path data on a 24 × 24 grid. `stroke` is drawn with round caps and joins. */
 export const LAUNCH_GLYPH_PATHS: Record<LaunchKind, { fill: string; stroke: string }> = {
-  // A boat on a slope that runs down into a wave.
+  // A trailered boat on a ramp that runs down to the water.
   ramp: {
-    fill: 'M1.5 3.2 21.4 10.6 19.9 14.9 8.2 10.7C4.6 9.4 2.4 6.8 1.5 3.2ZM10.6 5.5 13.6 3.2 16.2 4.2 15.1 7.2ZM1.5 11.2 12.6 15.3 9 21.5H1.5Z',
-    stroke: 'M12.6 20.3q1.6 0 2.4-1.4q.8 1.4 2.4 1.4t2.4-1.4q.7 1.4 2.2 1.4',
+    fill: 'M2 4 22 8 21.2 11.9 8.6 9.4C5.3 8.7 3.1 7 2 4ZM10.2 4.5 12.9 2 15.5 2.5 14.9 5.5ZM13 11.2a2 2 0 1 0 0 4a2 2 0 1 0 0-4ZM2 13.7 14.5 16.4 10.5 21H2Z',
+    stroke: 'M14.5 20q1.3-1.5 2.6-.4t2.6 0t2.3-.4',
   },
   // An anchor.
   marina: {

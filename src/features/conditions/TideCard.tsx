@@ -91,6 +91,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  trend: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: -SPACING.xs },
-  events: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.lg },
+  trend: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, gap: SPACING.xs },
+  events: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: SPACING.md,
+  },
 });

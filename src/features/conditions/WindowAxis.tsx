@@ -10,7 +10,7 @@ import { translate } from '../../i18n/translate';
 import { Text } from '../../ui/Text';
 
 /** The width that one label needs on a small phone, as a fraction of the axis. */
-const LABEL_FRACTION = 0.23;
+const LABEL_FRACTION = 0.24;
 /** Daylight this long has no sunrise or sunset. A day with a clock change has 23 hours. */
 const POLAR_DAY_MS = 23 * HOUR_MS;
 

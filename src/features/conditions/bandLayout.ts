@@ -29,8 +29,9 @@ export function mergeHours(hours: readonly HourAssessment[]): BandSegment[] {
 export function listAxisTicks(span: Interval, minGapFraction: number): Instant[] {
   const minGapMs = getDurationMs(span) * minGapFraction;
   const stepHours = Math.ceil(minGapMs / HOUR_MS);
-  return splitByHour(span)
+  const candidates = splitByHour(span)
     .map(({ start }) => start)
-    .filter((instant) => instant - span.start >= minGapMs && span.end - instant >= minGapMs)
-    .filter((_, index) => index % stepHours === 0);
+    .filter((instant) => instant - span.start >= minGapMs && span.end - instant >= minGapMs);
+  const centeringOffset = Math.round(((candidates.length - 1) % stepHours) / 2);
+  return candidates.filter((_, index) => index % stepHours === centeringOffset);
 }

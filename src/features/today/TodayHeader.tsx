@@ -13,6 +13,9 @@ import { ShareButton } from '../conditions/ShareButton';
 import { formatLaunchClock } from '../conditions/timeText';
 import { formatTown, getFavoriteName } from '../launch/launchText';
 
+/** The longest name that fits one line of a small phone at the full title size. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 interface TodayHeaderProps {
   favorite: Favorite;
   launchConditions: LaunchConditions;
@@ -35,7 +38,11 @@ export function TodayHeader({ favorite, launchConditions }: TodayHeaderProps): R
         testID="today.launchPicker"
       >
         <View style={styles.titleRow}>
-          <Text variant="title" numberOfLines={2} style={styles.title}>
+          <Text
+            variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'sheetTitle' : 'title'}
+            numberOfLines={2}
+            style={styles.title}
+          >
             {name}
           </Text>
           <Icon name="chevron-down" size={28} color="accent" />
