@@ -36,7 +36,8 @@ export function assessHours(
     const isForecastWorse =
       forecast.dataGap === null && compareVerdicts(forecast.verdict, current.verdict) > 0;
     return {
-      ...hour,
+      start: hour.start,
+      end: hour.end,
       assessment: isCurrentHour && !isForecastWorse ? current : forecast,
       hasForecast: readings.wind !== null || readings.wave !== null,
     };

@@ -29,9 +29,16 @@ export function assessSample(sample: WeatherSample, limits: Limits): Assessment 
     ? { verdict: nogoFactors.length > 0 ? 'nogo' : 'caution', dataGap: null }
     : (findDataGap(sample) ?? { verdict: 'go', dataGap: null });
 
+  // Lists each field, because adding properties after a spread is slow and this runs for every hour.
   return {
-    ...sample,
-    ...outcome,
+    waterway,
+    time: sample.time,
+    readings,
+    thunderPercent,
+    warnings,
+    warningCoverage: sample.warningCoverage,
+    verdict: outcome.verdict,
+    dataGap: outcome.dataGap,
     limitingFactor: limitingFactor ?? 'none',
     factorVerdicts,
     adverseFactors,

@@ -1,3 +1,4 @@
+import { requireDefined } from '../../core/requireDefined';
 import type { Boat } from '../../core/schemas/boat';
 import type { Calendar, Conditions, Observation, Warning } from '../../core/schemas/conditions';
 import type { LaunchPoint, Waterway } from '../../core/schemas/launch';
@@ -145,13 +146,18 @@ export function buildCalendar(checkedAt = NOW): Calendar {
       daylight: { start: start + 6.5 * HOUR_MS, end: start + 20 * HOUR_MS + 10 * MINUTE_MS },
     };
   });
-  const offset = { start: days[0].start, minutes: UTC_OFFSET_MS / MINUTE_MS, abbreviation: 'EDT' };
+  const offset = {
+    start: requireDefined(days[0], 'first day').start,
+    minutes: UTC_OFFSET_MS / MINUTE_MS,
+    abbreviation: 'EDT',
+  };
   return { days, offsets: [offset] };
 }
 
 /** A semidiurnal tide with a high at 10:00 on the local day of `checkedAt`. */
 function buildTides(checkedAt: number): Conditions['tides'] {
-  const highTime = buildCalendar(checkedAt).days[1].start + 10 * HOUR_MS;
+  const highTime =
+    requireDefined(buildCalendar(checkedAt).days[1], 'current day').start + 10 * HOUR_MS;
   const events = Array.from({ length: 16 }, (_, index) => ({
     stationId: '8720554',
     time: highTime + (index - 4) * (6 * HOUR_MS + 12 * MINUTE_MS),
