@@ -4,6 +4,7 @@ import type { WaterwayAssessment } from '../verdict/types';
 import { capitalizeText } from '../voice/grammar';
 import { composeOverview } from '../voice/headline/composeOverview';
 import { composeTiming } from '../voice/headline/composeTiming';
+import { findWorsening } from '../voice/headline/findWorsening';
 import { VERDICT_LABELS } from '../voice/phrases/vocabulary';
 import { describeWaterways } from '../voice/waterwayNames';
 
@@ -16,8 +17,12 @@ export function buildHeadline(
   const isUniform = assessments.every(({ current }) => current.verdict === verdict);
   const label = VERDICT_LABELS[verdict];
 
-  const timing = composeTiming(request, assessments);
-  const overview = composeOverview(request, assessments, timing.isUrgent);
+  const trends = assessments.map((assessment) => ({
+    ...assessment,
+    worsening: findWorsening(request, assessment),
+  }));
+  const timing = composeTiming(request, trends);
+  const overview = composeOverview(request, trends, timing.isUrgent);
   // An overview of only good news yields the first position to a deadline or a warning.
   const isTimingFirst = isUniform && verdict === 'go' && timing.isUrgent;
   const sentences = isTimingFirst ? [timing.text, overview] : [overview, timing.text];

@@ -25,15 +25,16 @@ export function describeTime(instant: Instant, request: VoiceRequest): string {
   return `${time} ${formatRelativeDay(dayInstant, calendar, request.now)}`;
 }
 
-/** Returns "until 6 pm" for a warning in force, else "from 4 pm to 6 am tomorrow". */
+/** Returns "until 6 pm" for a warning in force, else "from 4 pm today to 6 am tomorrow". */
 export function describeWarningPeriod({ onset, expires }: Warning, request: VoiceRequest): string {
   const end = describeTime(expires, request);
   if (onset <= request.now) return `until ${end}`;
-  const isWithinOneDay = getDayOffset(request.conditions.calendar, expires, onset) === 0;
-  const start = isWithinOneDay
-    ? formatShortTime(onset, getTimeFormat(request))
-    : describeTime(onset, request);
-  return `from ${start} to ${end}`;
+
+  const { calendar } = request.conditions;
+  const start = formatShortTime(onset, getTimeFormat(request));
+  if (getDayOffset(calendar, expires, onset) === 0) return `from ${start} to ${end}`;
+  const startWithDay = describeTime(onset, request);
+  return `from ${startWithDay === start ? `${start} today` : startWithDay} to ${end}`;
 }
 
 /** Returns "now to 1 pm", "sunrise to 11 am" or "3 pm to sunset", without the day. */

@@ -20,14 +20,15 @@ const TYPE_LABELS: Record<WaterwayType, string> = {
   nearshore: 'Nearshore',
 };
 
+/** Omits "channel" and "inlet": to a boater, "the channel" is the marked one, not Hawk Channel. */
 const KIND_PATTERN =
-  /\b(?:bay|sound|harbor|lake|lagoon|river|creek|bayou|canal|slough|channel|strait|passage|inlet|cove|pond)\b/gi;
-const OCEAN_PATTERN = /\b(?:Atlantic|Pacific|Ocean|Gulf of (?:Maine|Alaska)|Straits of Florida)\b/;
+  /\b(?:bay|sound|harbor|lake|lagoon|river|creek|bayou|slough|strait|cove|pond)(?=s?\b)/gi;
+const NAMED_COASTAL_WATER_PATTERN = /\b(?:Bay|Sound|Channel|Inlet|Straits?|Passage)\b/;
 const GREAT_LAKES_ZONE_PATTERN = /^L[CEHMOS]Z/;
 const GULF_ZONE_PATTERN = /^GMZ/;
 /** Matches proper names that take "the": the Severn River, but Tampa Bay and Lake Erie. */
 const DEFINITE_NAME_PATTERN =
-  /\b(?:River|Canal|Waterway|Intracoastal|ICW|Narrows|Atlantic|Pacific|Ocean|Gulf|Sea|Ship Channel|River Lagoon)$|^(?:Gulf|Straits?|Bay) of\b/;
+  /\b(?:River|Waterway|Intracoastal|ICW|Narrows|Atlantic|Pacific|Ocean|Gulf|Sea|Ship (?:Canal|Channel)|River Lagoon|Laguna Madre|Bayside|side)$|^(?:Gulf|Straits?|Bay) of\b/;
 /** Matches the qualifier in "Atlantic, off St. Augustine Inlet" or "Lake Erie off Cedar Point". */
 const QUALIFIER_PATTERN = /(?:,| \(| (?:off|at|near|above|below|inside|outside|behind) ).*$/;
 
@@ -35,26 +36,36 @@ function getBaseName(waterway: Waterway): string {
   return waterway.name.replace(QUALIFIER_PATTERN, '');
 }
 
-/** Returns the last common noun of the name: "lagoon" for the Indian River Lagoon. */
+/** Returns "lagoon" for "Indian River Lagoon", and "bay" for "Florida Bay and Blackwater Sound". */
 function findKindInName(waterway: Waterway): string | undefined {
-  const kind = getBaseName(waterway).match(KIND_PATTERN)?.at(-1)?.toLowerCase();
+  const firstName = getBaseName(waterway).replace(/ and (?!.*Bays$).*/, '');
+  const kind = firstName.match(KIND_PATTERN)?.at(-1)?.toLowerCase();
   // In lower case, "the sound" reads as a noise.
   return kind === 'sound' ? 'Sound' : kind;
 }
 
-function getOpenWaterKind(waterway: Waterway): string {
+function getProperNoun(waterway: Waterway, title: string): string {
+  // Phrases need a singular noun, so "Aransas and Redfish Bays" becomes "Aransas Bay".
+  const name = title
+    .replace(/^The /, '')
+    .replace(/ and .* Bays$/, ' Bay')
+    .replaceAll(',', '');
+  const isDefinite = title.startsWith('The ') || DEFINITE_NAME_PATTERN.test(getBaseName(waterway));
+  return isDefinite ? `the ${name}` : name;
+}
+
+function getNearshoreNoun(waterway: Waterway): string {
   const baseName = getBaseName(waterway);
   const isInZone = (pattern: RegExp): boolean =>
     waterway.marineZones.some((zone) => pattern.test(zone));
-  if (isInZone(GREAT_LAKES_ZONE_PATTERN)) return findKindInName(waterway) ?? 'lake';
-  if (OCEAN_PATTERN.test(baseName)) return 'ocean';
-  return findKindInName(waterway) ?? (isInZone(GULF_ZONE_PATTERN) ? 'Gulf' : 'ocean');
+  if (NAMED_COASTAL_WATER_PATTERN.test(baseName)) return getProperNoun(waterway, baseName);
+  if (isInZone(GREAT_LAKES_ZONE_PATTERN) || baseName.startsWith('Lake ')) return 'the lake';
+  // The Atlantic side of the Florida Keys is in Gulf zones.
+  return isInZone(GULF_ZONE_PATTERN) && !baseName.includes('Atlantic') ? 'the Gulf' : 'the ocean';
 }
 
 function createProperNames(waterway: Waterway, title: string): WaterwayNames {
-  const name = title.replace(/^The /, '').replaceAll(',', '');
-  const isDefinite = title.startsWith('The ') || DEFINITE_NAME_PATTERN.test(getBaseName(waterway));
-  const noun = isDefinite ? `the ${name}` : name;
+  const noun = getProperNoun(waterway, title);
   const subtitle = title === waterway.name ? TYPE_LABELS[waterway.type] : waterway.name;
   return { title, subtitle, noun, location: `on ${noun}` };
 }
@@ -62,9 +73,9 @@ function createProperNames(waterway: Waterway, title: string): WaterwayNames {
 function createCommonNames(waterway: Waterway): WaterwayNames {
   const subtitle = waterway.name;
   if (waterway.type === 'nearshore') {
-    const kind = getOpenWaterKind(waterway);
-    const location = kind === 'ocean' ? 'on the nearshore side' : `on the ${kind}`;
-    return { title: 'Nearshore', subtitle, noun: `the ${kind}`, location };
+    const noun = getNearshoreNoun(waterway);
+    const location = noun === 'the ocean' ? 'on the nearshore side' : `on ${noun}`;
+    return { title: 'Nearshore', subtitle, noun, location };
   }
 
   const kind = waterway.type === 'icw' ? 'Intracoastal' : findKindInName(waterway);

@@ -1,3 +1,4 @@
+import { classifyChange, type WaterwayTrend } from './findWorsening';
 import type { OverviewTraits } from './traits';
 import { requireDefined } from '../../requireDefined';
 import type { Boat } from '../../schemas/boat';
@@ -5,7 +6,7 @@ import type { Verdict } from '../../schemas/status';
 import { assessCurrent } from '../../verdict/assessCurrent';
 import { isSheltered } from '../../verdict/limits';
 import { compareVerdicts, findMax, getWorstVerdict } from '../../verdict/ranking';
-import type { CurrentAssessment, WaterwayAssessment } from '../../verdict/types';
+import type { CurrentAssessment } from '../../verdict/types';
 import { getTopic, isUsableVerdict } from '../classifyWeather';
 import { describeBoatInSentence } from '../describeBoat';
 import { spellNumber } from '../grammar';
@@ -25,7 +26,7 @@ interface Overview {
   subject: Group;
   cautionElsewhere: Group;
   unknownElsewhere: Group;
-  alternatives: Group;
+  alternative: CurrentAssessment | undefined;
   goCaveat: GoCaveat;
   otherBoat: OtherBoat | undefined;
 }
@@ -68,27 +69,37 @@ function findGoCaveat(currents: Group): GoCaveat {
   return { kind: withoutWaves.length > 0 ? 'no_waves' : 'none', waterways: withoutWaves };
 }
 
-function groupWaterways(request: VoiceRequest, currents: Group): Overview {
+/** Returns the best waterway that is better than the home waterway and stays so for an hour. */
+function findAlternative(
+  trends: readonly WaterwayTrend[],
+  home: CurrentAssessment,
+): CurrentAssessment | undefined {
+  const candidates = trends
+    .filter(({ worsening }) => ['none', 'later'].includes(classifyChange(worsening, home.time)))
+    .map(({ current }) => current)
+    .filter(
+      ({ verdict }) => isUsableVerdict(verdict) && compareVerdicts(verdict, home.verdict) < 0,
+    );
+  return findMax(candidates, (left, right) => compareVerdicts(right.verdict, left.verdict));
+}
+
+function groupWaterways(request: VoiceRequest, trends: readonly WaterwayTrend[]): Overview {
+  const currents = trends.map(({ current }) => current);
   const home = requireDefined(currents[0], 'home waterway');
   const selectByVerdict = (verdict: Verdict): Group =>
     currents.filter((current) => current.verdict === verdict);
   const worstVerdict = getWorstVerdict(currents.map(({ verdict }) => verdict));
   const subject = selectByVerdict(worstVerdict);
-  const betterGroups = (['go', 'caution'] as const)
-    .filter((verdict) => compareVerdicts(verdict, home.verdict) < 0)
-    .map(selectByVerdict);
   const isCautionBetween = worstVerdict === 'nogo' && compareVerdicts('caution', home.verdict) > 0;
+  const isBoatLimited = worstVerdict === 'nogo' || home.verdict === 'caution';
   return {
     home,
     subject,
     cautionElsewhere: isCautionBetween ? selectByVerdict('caution') : [],
     unknownElsewhere: worstVerdict === 'unknown' ? [] : selectByVerdict('unknown'),
-    alternatives: betterGroups.find((group) => group.length > 0) ?? [],
+    alternative: findAlternative(trends, home),
     goCaveat: findGoCaveat(currents),
-    otherBoat:
-      isUsableVerdict(worstVerdict) && home.verdict === 'go'
-        ? undefined
-        : findOtherBoat(request, subject),
+    otherBoat: isBoatLimited ? findOtherBoat(request, subject) : undefined,
   };
 }
 
@@ -125,7 +136,7 @@ function classifySubject(
 function buildTraits(
   request: VoiceRequest,
   overview: Overview,
-  assessments: readonly WaterwayAssessment[],
+  assessments: readonly WaterwayTrend[],
 ): Omit<OverviewTraits, 'hasDeadline'> {
   const { home, subject } = overview;
   return {
@@ -141,14 +152,14 @@ function buildTraits(
     goCaveat: overview.goCaveat.kind,
     hasCautionElsewhere: overview.cautionElsewhere.length > 0,
     hasUnknownElsewhere: overview.unknownElsewhere.length > 0,
-    alternativeVerdict: overview.alternatives[0]?.verdict ?? 'none',
+    alternativeVerdict: overview.alternative?.verdict ?? 'none',
     otherBoatCoverage: overview.otherBoat?.coverage ?? 'none',
     dayPart: getDayPart(request.conditions.calendar, request.now),
   };
 }
 
 function buildValues(request: VoiceRequest, overview: Overview): PhraseValues {
-  const { subject, otherBoat } = overview;
+  const { subject, alternative, otherBoat } = overview;
   return {
     hull: HULL_NOUNS[request.boat.hull],
     waterways: describeWaterways(subject, request),
@@ -157,7 +168,7 @@ function buildValues(request: VoiceRequest, overview: Overview): PhraseValues {
     caveatWaterways: describeWaterways(overview.goCaveat.waterways, request),
     cautionWaterways: describeWaterways(overview.cautionElsewhere, request),
     unknownWaterways: describeWaterways(overview.unknownElsewhere, request),
-    alternativeWaterways: describeWaterways(overview.alternatives, request),
+    alternativeWaterway: alternative && describeWaterways([alternative], request),
     otherBoat: otherBoat && describeBoatInSentence(otherBoat.boat),
     otherBoatWaterways: otherBoat && describeWaterways(otherBoat.open, request),
   };
@@ -166,13 +177,10 @@ function buildValues(request: VoiceRequest, overview: Overview): PhraseValues {
 /** Describes the worst waterways, so that a Go in the title never hides a worse card. */
 export function composeOverview(
   request: VoiceRequest,
-  assessments: readonly WaterwayAssessment[],
+  assessments: readonly WaterwayTrend[],
   hasDeadline: boolean,
 ): string {
-  const overview = groupWaterways(
-    request,
-    assessments.map(({ current }) => current),
-  );
+  const overview = groupWaterways(request, assessments);
   return renderPhrase(OVERVIEW_PHRASES, 'overview', {
     traits: { ...buildTraits(request, overview, assessments), hasDeadline },
     values: buildValues(request, overview),

@@ -1,5 +1,5 @@
-import { findWorsening, type Worsening } from './findWorsening';
-import type { ChangeTime, TimingTraits } from './traits';
+import { classifyChange, type WaterwayTrend, type Worsening } from './findWorsening';
+import type { TimingTraits } from './traits';
 import { requireDefined } from '../../requireDefined';
 import type { Warning } from '../../schemas/conditions';
 import type { Instant } from '../../schemas/primitives';
@@ -13,6 +13,8 @@ import { describeInterval, describeTime } from '../times';
 import type { VoiceRequest } from '../types';
 import { listUpcomingWarnings } from '../upcomingWarnings';
 import { describeWaterways } from '../waterwayNames';
+
+const MAX_CLAUSE_COUNT = 2;
 
 interface Timeline {
   home: WaterwayAssessment;
@@ -47,14 +49,9 @@ function hasSameTiming(left: WaterwayAssessment, right: WaterwayAssessment): boo
   );
 }
 
-function buildTimeline(
-  request: VoiceRequest,
-  assessments: readonly WaterwayAssessment[],
-): Timeline {
+function buildTimeline(request: VoiceRequest, assessments: readonly WaterwayTrend[]): Timeline {
   const home = requireDefined(assessments[0], 'home waterway');
-  const [homeChange, ...otherChanges] = assessments.map((assessment) =>
-    findWorsening(request, assessment),
-  );
+  const [homeChange, ...otherChanges] = assessments.map(({ worsening }) => worsening);
   // An unknown card does not name the warnings in force, so the headline does.
   const [warning] =
     home.current.verdict === 'unknown'
@@ -71,12 +68,6 @@ function buildTimeline(
     warning,
     windowDay: selectWindowDay(home),
   };
-}
-
-function classifyChange(change: Worsening | undefined, now: Instant): ChangeTime {
-  if (!change) return 'none';
-  if (change.time <= now) return 'now';
-  return change.time - now < MIN_WINDOW_MS ? 'soon' : 'later';
 }
 
 function classifyWarningRole(
@@ -155,7 +146,7 @@ function buildValues(request: VoiceRequest, timeline: Timeline): PhraseValues {
 /** Describes what changes: the deadline, an upcoming warning and the next window. */
 export function composeTiming(
   request: VoiceRequest,
-  assessments: readonly WaterwayAssessment[],
+  assessments: readonly WaterwayTrend[],
 ): Timing {
   const timeline = buildTimeline(request, assessments);
   const context = {
@@ -168,7 +159,7 @@ export function composeTiming(
       .filter((clause) => clause !== '');
 
   const urgentClauses = renderClauses('deadline', 'warningNotice');
-  const clauses = [...urgentClauses, ...renderClauses('nextWindow')];
+  const clauses = [...urgentClauses, ...renderClauses('nextWindow')].slice(0, MAX_CLAUSE_COUNT);
   return {
     text: (clauses.length > 0 ? clauses : renderClauses('steady')).join('; '),
     isUrgent: urgentClauses.length > 0,

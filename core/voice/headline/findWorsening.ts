@@ -1,8 +1,10 @@
+import type { ChangeTime } from './traits';
 import type { Waterway } from '../../schemas/launch';
 import type { Instant } from '../../schemas/primitives';
 import { HOUR_MS } from '../../time/durations';
 import { getWeatherVerdict } from '../../trips/waterwayAlertState';
 import { assessHours } from '../../verdict/assessHours';
+import { MIN_WINDOW_MS } from '../../verdict/findBestWindow';
 import { compareVerdicts } from '../../verdict/ranking';
 import type { Assessment, AssessmentRequest, WaterwayAssessment } from '../../verdict/types';
 import { isUsableVerdict } from '../classifyWeather';
@@ -14,6 +16,10 @@ export interface Worsening {
   waterway: Waterway;
   time: Instant;
   assessment: Assessment;
+}
+
+export interface WaterwayTrend extends WaterwayAssessment {
+  worsening: Worsening | undefined;
 }
 
 /** Returns the first forecast hour in which a Go or Caution waterway is worse than it is now. */
@@ -30,4 +36,10 @@ export function findWorsening(
     ({ assessment }) => compareVerdicts(getWeatherVerdict(assessment), currentVerdict) > 0,
   );
   return hour && { waterway, time: hour.start, assessment: hour.assessment };
+}
+
+export function classifyChange(worsening: Worsening | undefined, now: Instant): ChangeTime {
+  if (!worsening) return 'none';
+  if (worsening.time <= now) return 'now';
+  return worsening.time - now < MIN_WINDOW_MS ? 'soon' : 'later';
 }

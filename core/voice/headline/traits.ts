@@ -27,7 +27,7 @@ export interface OverviewTraits {
   /** Whether a Caution or an unknown waterway besides the subject needs a mention. */
   hasCautionElsewhere: boolean;
   hasUnknownElsewhere: boolean;
-  /** The verdict of the waterways that are better than the home waterway. */
+  /** The verdict of the waterway to suggest instead of the home waterway. */
   alternativeVerdict: Verdict | 'none';
   /** On how many of the waterways closed to this boat another boat is a Go. */
   otherBoatCoverage: 'none' | 'some' | 'all';

@@ -95,7 +95,7 @@ export const GO_PHRASES: Phrasebook<ReasonTraits> = {
     {
       variants: [
         '[|there was] {breeze} and {water} {where}',
-        '{waves} [are|were] {waveHeight} {where}, with {breeze}',
+        '{waves} [are|were] {waveHeight} {where} with {breeze}',
       ],
     },
   ],

@@ -19,12 +19,12 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
   ],
   goCaveat: [
     {
-      when: { goCaveat: 'near_limit' },
-      variants: [", though [it's|it was] close to the limit on {caveatWaterways}"],
+      when: { goCaveat: 'near_limit', hasDeadline: false },
+      variants: [", though [it's|it was] close to the limit {onCaveatWaterways}"],
     },
     {
       when: { goCaveat: 'no_waves' },
-      variants: [', but we have no wave data for {caveatWaterways}'],
+      variants: [', but we have no wave data {onCaveatWaterways}'],
     },
     { variants: [''] },
   ],
@@ -134,11 +134,11 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
   alternative: [
     {
       when: { alternativeVerdict: 'go' },
-      variants: [', so try {alternativeWaterways} instead'],
+      variants: [', so try {alternativeWaterway} instead'],
     },
     {
       when: { alternativeVerdict: 'caution' },
-      variants: [', but you could try {alternativeWaterways} with care'],
+      variants: [', but you could try {alternativeWaterway} with care'],
     },
     { variants: [''] },
   ],
@@ -178,6 +178,10 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
   allWaterways: [
     { when: { isPlural: true }, variants: ['{waterwayCount} waterways'] },
     { variants: ['{waterways}'] },
+  ],
+  onCaveatWaterways: [
+    { when: { isPlural: true }, variants: ['on {caveatWaterways}'] },
+    { variants: [''] },
   ],
   look: [{ when: { isPlural: true }, variants: ['look'] }, { variants: ['looks'] }],
   them: [{ when: { isPlural: true }, variants: ['them'] }, { variants: ['it'] }],

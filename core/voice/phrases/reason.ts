@@ -94,6 +94,10 @@ export const REASON_PHRASES: Phrasebook<ReasonTraits> = {
       variants: ['on top of a steady {windFigure}'],
     },
     {
+      when: { secondFactor: 'wind', topic: 'gust' },
+      variants: ['with a steady {windFigure} {secondSource}'],
+    },
+    {
       when: { secondFactor: 'wind' },
       variants: ['with a(n) {windFigure}-knot {direction} wind {secondSource}'],
     },

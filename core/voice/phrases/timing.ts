@@ -17,11 +17,11 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
     { when: { warning: 'deadline' }, variants: ['{leaveEarlier}'] },
     {
       when: { homeChange: 'now' },
-      variants: ['{notLasting}: the forecast has {change} within the hour'],
+      variants: ['think twice, with {change} forecast within the hour'],
     },
     {
       when: { homeChange: 'soon', earlierChange: 'none' },
-      variants: ['{notLasting}: the forecast has {change} by {changeTime}'],
+      variants: ['think twice, with {change} forecast by {changeTime}'],
     },
     { when: { earlierChange: 'none' }, variants: ['be back by {changeTime}{beforeChange}'] },
     { variants: ['{leaveEarlier}, and be back in by {changeTime}{beforeChange}'] },
@@ -29,10 +29,6 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
   leaveEarlier: [
     { when: { earlierChange: 'now' }, variants: ['skip {earlierWaterways}'] },
     { variants: ['get off {earlierWaterways} by {earlierTime}'] },
-  ],
-  notLasting: [
-    { when: { homeVerdict: 'go' }, variants: ["the good weather won't last"] },
-    { variants: ['worse is on the way'] },
   ],
   change: [
     { when: { changeTopic: 'thunder' }, variants: ['thunderstorms'] },
@@ -76,6 +72,7 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
       when: { nextWindow: 'tomorrow' },
       variants: ['{daylightNote} your next chance {onHome} is tomorrow, {window}, with care'],
     },
+    { when: { nextWindow: 'none', earlierChange: ['now', 'soon', 'later'] }, variants: [''] },
     {
       when: { nextWindow: 'none', homeVerdict: 'nogo' },
       variants: ['tomorrow looks no better {onHome}'],
@@ -139,7 +136,7 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
     { when: { homeVerdict: 'go' }, variants: ['{home} should stay good for the rest of the day'] },
     {
       when: { homeTopic: ['warnings_unchecked', 'retired_zone'] },
-      variants: ['the forecast itself looks fine {onHome}'],
+      variants: ['the forecast itself looks fine for {homeWaterway}'],
     },
     { when: { homeTopic: 'wave' }, variants: ["don't expect {home} to lie down today"] },
     {

@@ -7,7 +7,7 @@ export const VISIBILITY_PHRASES: Phrasebook<ReasonTraits> = {
     {
       when: { verdict: 'go' },
       variants: [
-        '{visibilityClause}, close to the limit, so turn back if it closes in',
+        '{visibilityClause}, near the limit, so turn back if it gets any thicker',
         '{visibilityClause} — enough to run by, but close to the limit',
       ],
     },

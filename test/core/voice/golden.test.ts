@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { buildRequest, GOLDEN_SITUATIONS } from './goldenSituations';
+import { GOLDEN_SITUATIONS } from './goldenSituations';
 import { buildTodayReport } from '../../../core/report/buildTodayReport';
 import type { ReportRequest, WaterwayReport } from '../../../core/report/types';
 import { describeBoat } from '../../../core/voice/describeBoat';
 import { VERDICT_LABELS } from '../../../core/voice/phrases/vocabulary';
 import { describeTime } from '../../../core/voice/times';
+import { buildRequest } from '../../support/reportRequests';
 
 function formatCard({ title, current, figures, reason }: WaterwayReport) {
   const readings = (['wind', 'gust', 'wave', 'visibility'] as const)

@@ -1,20 +1,12 @@
-import type { ReportRequest } from '../../../core/report/types';
-import { MINUTE_MS } from '../../../core/time/durations';
 import {
   buildBoat,
-  buildConditions,
   buildLaunch,
   buildWarning,
   buildWaterway,
   CENTER_CONSOLE,
-  type ConditionsOptions,
-  ICW,
-  NEARSHORE,
   parseLocalTime,
-  RIVER,
-  SKIFF,
-  type Weather,
 } from '../../support/conditionsFixtures';
+import type { Situation } from '../../support/reportRequests';
 
 const PONTOON = buildBoat({ name: 'Porch Swing', lengthFt: 22, hull: 'pontoon' });
 const JON_BOAT = buildBoat({ name: 'Tin Can', lengthFt: 14, hull: 'jon' });
@@ -22,7 +14,6 @@ const BAY_BOAT = buildBoat({ name: 'Redfish', lengthFt: 18, hull: 'bay_boat' });
 const CRUISER = buildBoat({ name: 'Long Weekend', lengthFt: 32, hull: 'other' });
 const DINGHY = buildBoat({ name: 'Peanut', lengthFt: 8, hull: 'jon' });
 
-const VILANO = buildLaunch({ waterways: [{ ...ICW, shelterFactor: 0.3 }, RIVER, NEARSHORE] });
 const SEVERN = buildWaterway({
   id: 'river',
   name: 'Severn River',
@@ -52,50 +43,6 @@ const SHILSHOLE = buildLaunch({
   kind: 'marina',
   waterways: [buildWaterway({ id: 'bay', name: 'Puget Sound', type: 'bay' })],
 });
-
-interface Situation
-  extends Omit<ConditionsOptions, 'checkedAt'>, Partial<Omit<ReportRequest, 'conditions' | 'now'>> {
-  /** Local time of the check. Default: 07:10. */
-  time?: string;
-  minutesSinceCheck?: number;
-  /** Observed now, and forecast until the first of `changes`. */
-  weather?: Weather;
-  /** Maps a local hour (24 and over for tomorrow) to the forecast from that hour on. */
-  changes?: Record<number, Weather>;
-}
-
-export function buildRequest(situation: Situation): ReportRequest {
-  const {
-    time = '07:10',
-    minutesSinceCheck = 0,
-    weather = {},
-    changes = {},
-    boat = SKIFF,
-    otherBoats,
-    hasRefreshFailed,
-    uses24HourClock,
-    ...options
-  } = situation;
-  const checkedAt = parseLocalTime(time);
-  const getForecast = (instant: number) => {
-    const hour = (instant - parseLocalTime('00:00')) / (60 * MINUTE_MS);
-    return Object.entries(changes).findLast(([start]) => Number(start) <= hour)?.[1] ?? weather;
-  };
-  return {
-    conditions: buildConditions({
-      launch: VILANO,
-      checkedAt,
-      observed: weather,
-      forecast: getForecast,
-      ...options,
-    }),
-    now: checkedAt + minutesSinceCheck * MINUTE_MS,
-    boat,
-    otherBoats,
-    hasRefreshFailed,
-    uses24HourClock,
-  };
-}
 
 function buildWind(windKt: number, gustKt: number, windDirectionDeg: number | null = 90) {
   return { windKt, gustKt, windDirectionDeg };
