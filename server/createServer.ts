@@ -14,6 +14,7 @@ import { registerFavoriteRoutes } from './favorites/favoriteRoutes';
 import type { App } from './http/app';
 import { createHttpApp } from './http/createHttpApp';
 import { registerHealthRoutes } from './http/healthRoutes';
+import { createUnlockTask } from './jobs/abandonedJobs';
 import { startJobRunner, type TaskDefinition } from './jobs/startJobRunner';
 import { registerCatalogRoutes } from './launches/catalogRoutes';
 import { registerConditionsRoutes } from './launches/conditionsRoutes';
@@ -43,7 +44,12 @@ function registerRoutes(app: App, context: ServerContext): void {
 }
 
 function createTasks(context: ServerContext): TaskDefinition[] {
-  return [createProofEmailTask(context), createExpiryTask(context), createPruneTask(context)];
+  return [
+    createProofEmailTask(context),
+    createExpiryTask(context),
+    createUnlockTask(context),
+    createPruneTask(context),
+  ];
 }
 
 /** Migrates the database and starts the job runner. The caller starts listening. */

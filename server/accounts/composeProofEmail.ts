@@ -38,7 +38,7 @@ export function composeProofEmail({ purpose, publicUrl, token, code }: ProofEmai
     html: `<div lang="en" style="font:16px/1.5 system-ui,sans-serif;max-width:480px">
   <h1 style="font-size:22px">${subject}</h1>
   <p><a href="${webUrl}" style="display:inline-block;padding:14px 24px;border-radius:12px;
-    background:#0b4f7a;color:#fff;font-weight:700;text-decoration:none">${action}</a></p>
+    background:#0073ad;color:#fff;font-weight:700;text-decoration:none">${action}</a></p>
   <p><a href="${appUrl}">${APP_LINK_LABEL}</a></p>
   <p>${CODE_LABEL}<br><strong style="font-size:28px;letter-spacing:4px">${code}</strong></p>
   <p style="font-size:14px">${FOOTER}</p>

@@ -1,17 +1,17 @@
+import { deleteExpiredProofs } from './proofDelivery';
 import type { ServerContext } from '../context';
 import type { TaskDefinition } from '../jobs/startJobRunner';
 
-const EXPIRING_TABLES = ['sessions', 'email_proofs', 'auth_attempts'] as const;
-
-/** Only limits retention: every query on these tables checks `expires_at` itself. */
+/** Only limits retention: every lookup in these tables checks `expires_at` itself. */
 export function createExpiryTask({ db, clock }: ServerContext): TaskDefinition {
   return {
     name: 'delete_expired_credentials',
     schedule: '*/15 * * * *',
     async run() {
-      for (const table of EXPIRING_TABLES) {
-        await db.deleteFrom(table).where('expires_at', '<=', new Date(clock.now())).execute();
-      }
+      const now = new Date(clock.now());
+      await db.deleteFrom('sessions').where('expires_at', '<=', now).execute();
+      await db.deleteFrom('auth_attempts').where('expires_at', '<=', now).execute();
+      await deleteExpiredProofs(db, now);
     },
   };
 }

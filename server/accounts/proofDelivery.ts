@@ -1,3 +1,4 @@
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import * as z from 'zod';
 
 import { composeProofEmail } from './composeProofEmail';
@@ -5,7 +6,7 @@ import { generateCode, generateToken, hashLookupKey, hashSecret } from './secret
 import { MINUTE_MS } from '../../core/time/durations';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import type { EmailPurpose } from '../db/tables';
+import type { EmailPurpose, Tables } from '../db/tables';
 import { enqueueJob, removeJobs } from '../jobs/jobQueue';
 import type { TaskDefinition } from '../jobs/startJobRunner';
 import { createMailer, type Mailer } from '../mail/createMailer';
@@ -47,15 +48,22 @@ export function requestProofEmail(
   });
 }
 
-/** Revokes the user's links and codes, and cancels the emails that are still queued. */
-export async function revokeProofs(db: Database, userId: string): Promise<void> {
-  const proofs = await db
-    .deleteFrom('email_proofs')
-    .where('user_id', '=', userId)
-    .returning('id')
-    .execute();
+/** Deletes the matching proofs with their queued or failed delivery jobs. */
+async function deleteProofs(
+  db: Database,
+  filter: ExpressionOrFactory<Tables, 'email_proofs', SqlBool>,
+): Promise<void> {
+  const proofs = await db.deleteFrom('email_proofs').where(filter).returning('id').execute();
   const jobKeys = proofs.map((proof) => proof.id);
   await removeJobs(db, jobKeys);
+}
+
+export function revokeProofs(db: Database, userId: string): Promise<void> {
+  return deleteProofs(db, (builder) => builder('user_id', '=', userId));
+}
+
+export function deleteExpiredProofs(db: Database, now: Date): Promise<void> {
+  return deleteProofs(db, (builder) => builder('expires_at', '<=', now));
 }
 
 /** Each attempt generates new secrets, so they are never stored in plain text. */

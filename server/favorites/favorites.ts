@@ -4,6 +4,7 @@ import { getNextActiveId } from '../accounts/getNextActiveId';
 import { updateUser } from '../accounts/users';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/httpError';
+import { requireLaunch } from '../launches/requireLaunch';
 
 const FAVORITE_LIMIT_MESSAGE = `You can save up to ${MAX_FAVORITE_COUNT} launches. Remove one first.`;
 
@@ -26,8 +27,7 @@ export function saveFavorite(
 ): Promise<Account> {
   return changeAccount(context, userId, async (transaction, { favorites }) => {
     if (!isFavorite(favorites, launchId)) {
-      const launch = context.catalog.launchesById.get(launchId);
-      if (!launch) throw new HttpError(404, 'launch_not_found', "We couldn't find that launch.");
+      const launch = requireLaunch(context.catalog, launchId);
       if (favorites.length >= MAX_FAVORITE_COUNT) {
         throw new HttpError(409, 'favorite_limit', FAVORITE_LIMIT_MESSAGE);
       }

@@ -22,6 +22,7 @@ const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'info', debug: 'deb
 
 export interface TaskDefinition {
   name: string;
+  /** Runs at least once per job: it repeats if an outage or a crash loses its result. */
   run: Task;
   /** A cron pattern in UTC. Each tick runs on one server. */
   schedule?: string;
@@ -39,7 +40,10 @@ function listCronItems(tasks: TaskDefinition[]): CronItem[] {
   );
 }
 
-/** A runner exits when it cannot record a job's result during a database outage of minutes. */
+/**
+ * Replaces the runner after a database outage, because it does not always recover: it caches a
+ * failure of its first query, and it exits when it cannot record a job's result.
+ */
 async function superviseRunner(
   options: RunnerOptions,
   signal: AbortSignal,
@@ -48,8 +52,11 @@ async function superviseRunner(
   const aborted = once(signal, 'abort');
   while (!signal.aborted) {
     try {
-      const runner = await run(options);
-      await Promise.race([runner.promise, aborted.then(() => runner.stop())]);
+      // Runners that share an options object also share that cache.
+      const runner = await run({ ...options });
+      const queryFailed = once(runner.events, 'worker:getJob:error');
+      const stopped = Promise.race([aborted, queryFailed]).then(() => runner.stop());
+      await Promise.race([runner.promise, stopped]);
     } catch (error) {
       log.error({ err: error }, 'job runner failed');
     }
@@ -68,8 +75,7 @@ export async function startJobRunner(
     logger: new Logger(() => (level, message) => log[PINO_LEVELS[level]](message)),
     noHandleSignals: true,
     parsedCronItems: parseCronItems(listCronItems(tasks)),
-    // Only the batched writers retry. Without them, a job that finishes during a database outage
-    // causes an unhandled rejection.
+    // Without batching, a job that finishes during a database outage is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(tasks.map((task) => [task.name, task.run])),
   };
