@@ -21,7 +21,8 @@ const emailSchema = z
 export const newPasswordSchema = z
   .string('Choose a password.')
   .min(8, 'Use at least 8 characters.')
-  .max(128, PASSWORD_TOO_LONG_MESSAGE);
+  .max(128, PASSWORD_TOO_LONG_MESSAGE)
+  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Use only letters, numbers, symbols and spaces.');
 
 export const emailCodeSchema = z
   .string(CODE_MESSAGE)
