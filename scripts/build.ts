@@ -1,8 +1,7 @@
 import * as z from 'zod';
 
-import { buildServer } from './buildServer';
-import { BUILD_TARGETS, getOutputDirectory, ROOT_DIRECTORY } from './directories';
-import { exportApp } from './exportApp';
+import { buildTarget } from './buildTarget';
+import { BUILD_TARGETS, getOutputDirectory } from './directories';
 import { runScript } from './runScript';
 
 const targetsSchema = z.array(z.enum(BUILD_TARGETS));
@@ -23,10 +22,6 @@ runScript(async () => {
   for (const target of targets) {
     const outputDirectory = getOutputDirectory(target);
     console.log(`Building ${outputDirectory}`);
-    if (target === 'server') {
-      await buildServer(outputDirectory);
-    } else {
-      exportApp({ projectDirectory: ROOT_DIRECTORY, outputDirectory, platform: target });
-    }
+    await buildTarget(target, outputDirectory);
   }
 });

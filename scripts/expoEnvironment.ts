@@ -1,4 +1,4 @@
-/** Keeps the Expo CLI from contacting Expo's services or downloading its desktop debugger. */
+/** Runs the Expo CLI without an Expo account, telemetry or its desktop debugger download. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

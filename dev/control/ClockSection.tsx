@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { PillRow } from './PillRow';
 import type { RunCommand } from './useControlState';
 import type { Instant } from '../../core/schemas/primitives';
-import { HOUR_MS, MINUTE_MS } from '../../core/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/time/durations';
 import { Card } from '../../src/ui/Card';
 import { Pill } from '../../src/ui/Pill';
 import { SectionHeading } from '../../src/ui/SectionHeading';
@@ -14,10 +14,8 @@ const CLOCK_ACTIONS: { label: string; getTime: (serverNow: Instant) => Instant }
   { label: '+15 min', getTime: (serverNow) => serverNow + 15 * MINUTE_MS },
   { label: '+1 hour', getTime: (serverNow) => serverNow + HOUR_MS },
   { label: '+3 hours', getTime: (serverNow) => serverNow + 3 * HOUR_MS },
-  {
-    label: 'Next day, 8 am',
-    getTime: (serverNow) => dayjs(serverNow).add(1, 'day').hour(8).startOf('hour').valueOf(),
-  },
+  { label: '+1 day', getTime: (serverNow) => serverNow + DAY_MS },
+  { label: '8 am', getTime: (serverNow) => dayjs(serverNow).hour(8).startOf('hour').valueOf() },
   { label: 'Real time', getTime: () => Date.now() },
 ];
 

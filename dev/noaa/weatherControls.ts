@@ -8,6 +8,7 @@ import type { Instant } from '../../core/schemas/primitives';
 export interface WeatherControls {
   /** Replaces all weather, tides and alerts with the scenario's, starting now. */
   setScenario: (name: ScenarioName) => void;
+  getScenarioName: () => ScenarioName;
   /** Sets both observations and forecast. Omitted fields are calm. */
   setWeather: (weather: Partial<Weather>) => void;
   /** Sets what stations report, which NDBC's format rounds to 0.1 m/s and 0.1 m. */
@@ -27,6 +28,7 @@ export interface WeatherControls {
 }
 
 export function createWeatherControls({ clock, state }: NoaaContext): WeatherControls {
+  let scenarioName: ScenarioName = 'typical';
   let lastEventNumber = 0;
 
   function issueAlert(input: AlertInput): number {
@@ -37,7 +39,9 @@ export function createWeatherControls({ clock, state }: NoaaContext): WeatherCon
 
   return {
     issueAlert,
+    getScenarioName: () => scenarioName,
     setScenario: (name) => {
+      scenarioName = name;
       const scenario: Scenario = SCENARIOS[name];
       const { weather = {}, alerts = [], ...fields } = scenario.createSetup(clock.now());
       Object.assign(state, createDefaultState(clock.now()), fields);

@@ -8,7 +8,7 @@ import type { ControlState } from '../control/controlState';
 import type { DrivableClock } from '../drivableClock';
 import type { MailInbox } from '../mail/startMailInbox';
 import { FAULTS, PROVIDERS } from '../noaa/providers';
-import { SCENARIO_NAMES, type ScenarioName } from '../noaa/scenarios';
+import { SCENARIO_NAMES } from '../noaa/scenarios';
 import type { FakeNoaa } from '../noaa/startFakeNoaa';
 
 export interface ControlTargets {
@@ -36,17 +36,14 @@ export function createControlApp(
   app.setValidatorCompiler(validatorCompiler);
   app.register(fastifyCors, { origin: LOOPBACK_ORIGIN_PATTERN });
 
-  let scenarioName: ScenarioName = 'typical';
-
   app.get('/state', (): ControlState => ({
     now: clock.now(),
-    sample: isLive ? null : { scenarioName, faults: noaa.faults },
+    sample: isLive ? null : { scenarioName: noaa.getScenarioName(), faults: noaa.faults },
     messages: mail.messages,
   }));
 
   app.post('/scenario', { schema: scenarioSchema }, async ({ body }) => {
-    scenarioName = body.name;
-    noaa.setScenario(scenarioName);
+    noaa.setScenario(body.name);
     await server.context.conditions.clearCache();
   });
 

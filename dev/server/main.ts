@@ -1,3 +1,5 @@
+import { networkInterfaces } from 'node:os';
+
 import closeWithGrace from 'close-with-grace';
 
 import { startDevServer } from './startDevServer';
@@ -9,6 +11,12 @@ import { createDrivableClock } from '../drivableClock';
 import { parseDevOptions } from '../parseDevOptions';
 
 const ALL_INTERFACES = '0.0.0.0';
+
+function findNetworkAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  const external = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
+  return external?.address ?? 'localhost';
+}
 
 runScript(async () => {
   const { isLive, areControlsExposed, ports } = parseDevOptions();
@@ -34,7 +42,8 @@ runScript(async () => {
   console.log(`
 Ramp Call is running on ${isLive ? 'live NOAA data' : 'sample conditions'}. Ctrl-C stops it.
 
-  App         ${appUrl}
+  App         ${appUrl} (the first load compiles it, which can take a minute)
+  Phone       open http://${findNetworkAddress()}:${ports.app} in a development build
   API         ${devServer.apiUrl}
   Controls    tap the ribbon at the top of the app
   Test login  ${TEST_LOGIN.email}, password "${TEST_LOGIN.password}"
