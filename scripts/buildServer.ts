@@ -45,7 +45,8 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     version: rootPackage.version,
     private: true,
     engines: rootPackage.engines,
-    scripts: { start: 'node --enable-source-maps main.js' },
+    // The heap limit makes V8 collect earlier. Without it, the heap grows to four times its live size.
+    scripts: { start: 'node --enable-source-maps --max-old-space-size=512 main.js' },
     dependencies: collectDependencies(metafile),
     overrides: rootPackage.overrides,
   };

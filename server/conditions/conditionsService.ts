@@ -53,7 +53,7 @@ interface Snapshot {
 }
 
 /** Well inside the app's 10 s request timeout. */
-const DEFAULT_TIMEOUT_MS = 4 * SECOND_MS;
+const DEFAULT_TIMEOUT_MS = 3.5 * SECOND_MS;
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** Today, tomorrow, and the day that becomes tomorrow when a cached copy passes midnight. */
 const DEFAULT_DAY_COUNT = 3;

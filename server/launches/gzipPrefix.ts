@@ -8,6 +8,9 @@ export interface GzipPrefix {
   byteLength: number;
 }
 
+/** Sized for a suffix of about 1 KB. The defaults allocate 256 KB for each call. */
+const SUFFIX_DEFLATE_OPTIONS = { windowBits: 10, memLevel: 2, chunkSize: 1024 };
+
 export function createGzipPrefix(text: string): GzipPrefix {
   return {
     text,
@@ -25,5 +28,6 @@ export function finishGzip(prefix: GzipPrefix, suffix: string): Buffer {
   const trailer = Buffer.alloc(8);
   trailer.writeUInt32LE(crc32(suffixBytes, prefix.checksum), 0);
   trailer.writeUInt32LE(prefix.byteLength + suffixBytes.length, 4);
-  return Buffer.concat([prefix.compressed, deflateRawSync(suffixBytes), trailer]);
+  const finalBlocks = deflateRawSync(suffixBytes, SUFFIX_DEFLATE_OPTIONS);
+  return Buffer.concat([prefix.compressed, finalBlocks, trailer]);
 }

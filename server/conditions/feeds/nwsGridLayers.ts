@@ -48,7 +48,7 @@ const QUANTITIES = {
 } satisfies Record<string, Quantity>;
 
 /** The lowest probability that the weather service words with each coverage term. */
-const THUNDER_PERCENT_BY_COVERAGE = new Map<unknown, number>([
+const PERCENT_BY_COVERAGE = new Map<unknown, number>([
   ['slight_chance', 15],
   ['isolated', 15],
   ['few', 15],
@@ -67,7 +67,9 @@ const THUNDER_PERCENT_BY_COVERAGE = new Map<unknown, number>([
   ['brief', 75],
 ]);
 /** Thunderstorms with an unfamiliar coverage term must not read as calm. */
-const DEFAULT_THUNDER_PERCENT = 25;
+const DEFAULT_COVERAGE_PERCENT = 25;
+const LIKELY_PERCENT = 55;
+const OBSCURATION_PATTERN = /fog|smoke|haze|blowing|ash/;
 
 /** An ISO 8601 start and duration, such as "2026-11-25T04:00:00+00:00/P1DT6H". */
 const validTimeSchema = z
@@ -114,12 +116,19 @@ export function parseNumericLayer(layer: unknown, quantity: keyof typeof QUANTIT
   });
 }
 
-function getThunderPercent({ weather, coverage }: Phenomenon): number {
-  if (weather !== 'thunderstorms') return 0;
-  return THUNDER_PERCENT_BY_COVERAGE.get(coverage) ?? DEFAULT_THUNDER_PERCENT;
+function getCoveragePercent({ coverage }: Phenomenon): number {
+  return PERCENT_BY_COVERAGE.get(coverage) ?? DEFAULT_COVERAGE_PERCENT;
 }
 
-function getVisibilityNm({ visibility }: Phenomenon): number | null {
+function getThunderPercent(phenomenon: Phenomenon): number {
+  return phenomenon.weather === 'thunderstorms' ? getCoveragePercent(phenomenon) : 0;
+}
+
+/** The visibility inside a shower describes the hour only when the shower is likely. */
+function getVisibilityNm(phenomenon: Phenomenon): number | null {
+  const { weather, visibility } = phenomenon;
+  const isObscuration = OBSCURATION_PATTERN.test(weather ?? '');
+  if (!isObscuration && getCoveragePercent(phenomenon) < LIKELY_PERCENT) return null;
   return visibility && convertValue(visibility.value, visibility.unitCode, QUANTITIES.distanceNm);
 }
 
