@@ -20,6 +20,7 @@ module.exports = {
       '<rootDir>/test/app/support/mockNativeModules.ts',
       '<rootDir>/test/app/support/setUpTests.ts',
     ],
+    transform: { '\\.(mbtiles|pbf)$': '<rootDir>/test/app/support/fileUrlTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     clearMocks: true,
   })),

@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { copyMapWorker } = require('./scripts/copyMapWorker');
+
 const config = getDefaultConfig(__dirname);
 
 // Inline requires defer each screen's modules until its first visit, which shortens cold start.
@@ -7,8 +9,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The bundled basemap's tile archive and glyphs.
-config.resolver.assetExts.push('pmtiles', 'pbf');
+// The basemap's tiles and glyphs, and the SQLite build that reads the tiles in a browser.
+config.resolver.assetExts.push('mbtiles', 'pbf', 'wasm');
+
+copyMapWorker(__dirname);
 
 // Metro inlines this variable without adding it to its cache key, so a build could ship the
 // previous build's address.

@@ -5,6 +5,7 @@ import { boats } from './strings/boats';
 import { common, launchKind, verdict } from './strings/common';
 import { conditions } from './strings/conditions';
 import { launch } from './strings/launch';
+import { map } from './strings/map';
 import { onboarding } from './strings/onboarding';
 import { favorites, search } from './strings/search';
 import { shell } from './strings/shell';
@@ -20,6 +21,7 @@ export const STRING_CATALOG = {
   favorites,
   launch,
   launchKind,
+  map,
   onboarding,
   search,
   shell,

@@ -1,14 +1,19 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { type Appearance, type Palette, PALETTES } from './palettes';
+import { type Appearance, type Palette, type PaletteName, PALETTES } from './palettes';
 
 interface Theme {
+  paletteName: PaletteName;
   colors: Palette;
   isDark: boolean;
 }
 
-const ThemeContext = createContext<Theme>({ colors: PALETTES.light, isDark: false });
+const ThemeContext = createContext<Theme>({
+  paletteName: 'light',
+  colors: PALETTES.light,
+  isDark: false,
+});
 
 interface ThemeProviderProps {
   appearance: Appearance;
@@ -19,7 +24,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   const systemPaletteName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const paletteName = appearance === 'system' ? systemPaletteName : appearance;
   const theme = useMemo(
-    () => ({ colors: PALETTES[paletteName], isDark: paletteName !== 'light' }),
+    (): Theme => ({ paletteName, colors: PALETTES[paletteName], isDark: paletteName !== 'light' }),
     [paletteName],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -23,6 +23,11 @@ const light = {
   onVerdict: '#ffffff',
   marina: '#5f3dc4',
   backdrop: '#00000085',
+  mapWater: '#b7dbea',
+  mapLand: '#f7f6f1',
+  mapShore: '#86b7cd',
+  mapBorder: '#b4bfcb',
+  mapWaterText: '#1d5a78',
 };
 
 export type Palette = typeof light;
@@ -52,6 +57,11 @@ const dark: Palette = {
   onVerdict: '#0b1622',
   marina: '#b197fc',
   backdrop: '#00000085',
+  mapWater: '#0a1c2e',
+  mapLand: '#22364a',
+  mapShore: '#3b5874',
+  mapBorder: '#55697e',
+  mapWaterText: '#7fb6dd',
 };
 
 const highContrast: Palette = {
@@ -78,6 +88,11 @@ const highContrast: Palette = {
   onVerdict: '#000000',
   marina: '#00ffff',
   backdrop: '#000000cc',
+  mapWater: '#000000',
+  mapLand: '#333333',
+  mapShore: '#ffffff',
+  mapBorder: '#a6a6a6',
+  mapWaterText: '#9fdcff',
 };
 
 const redNight: Palette = {
@@ -104,9 +119,15 @@ const redNight: Palette = {
   onVerdict: '#1a0000',
   marina: '#ff9999',
   backdrop: '#000000a3',
+  mapWater: '#0f0000',
+  mapLand: '#330c0c',
+  mapShore: '#6e2626',
+  mapBorder: '#6e2626',
+  mapWaterText: '#cc6666',
 };
 
 export const PALETTES = { light, dark, highContrast, redNight };
+export type PaletteName = keyof typeof PALETTES;
 
 /** `system` follows the device's light or dark setting. */
 export const APPEARANCES = ['system', 'light', 'dark', 'highContrast', 'redNight'] as const;

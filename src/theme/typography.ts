@@ -39,6 +39,7 @@ export const TYPOGRAPHY = {
   },
   figure: { fontFamily: BOLD, fontSize: 20, lineHeight: 28, fontVariant: ['tabular-nums'] },
   tab: { fontFamily: BOLD, fontSize: 11, lineHeight: 14 },
+  finePrint: { fontFamily: REGULAR, fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle & { fontFamily: keyof typeof FONT_ASSETS }>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

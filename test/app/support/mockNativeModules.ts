@@ -31,3 +31,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(() => Promise.resolve()) }));
 
 jest.mock('expo-location', () => jest.requireActual('./location').expoLocationMock);
+
+jest.mock('@maplibre/maplibre-react-native', () => jest.requireActual('./maplibre').maplibreMock);
