@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
-import { createControlClient } from './control/controlClient';
 import { addRibbon } from './control/addRibbon';
+import { createControlClient } from './control/controlClient';
 import { resolveAddresses } from './resolveAddresses';
 import { createApp } from '../src/shell/createApp';
 
