@@ -1,5 +1,5 @@
-import { COMPASS_POINTS } from './phrases/vocabulary';
 import { requireDefined } from '../requireDefined';
+import { COMPASS_POINTS } from './phrases/vocabulary';
 import { rateReading } from '../verdict/factors';
 import type { Limits } from '../verdict/types';
 

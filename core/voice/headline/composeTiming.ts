@@ -4,7 +4,6 @@ import { requireDefined } from '../../requireDefined';
 import type { Warning } from '../../schemas/conditions';
 import type { Instant } from '../../schemas/primitives';
 import { HOUR_MS } from '../../time/durations';
-import { MIN_WINDOW_MS } from '../../verdict/findBestWindow';
 import type { DayAssessment, WaterwayAssessment } from '../../verdict/types';
 import { listWarnings } from '../../verdict/warnings';
 import { type PhraseValues, renderPhrase } from '../phrasebook';

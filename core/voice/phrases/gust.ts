@@ -1,78 +1,8 @@
 import type { Phrasebook } from '../phrasebook';
 import type { ReasonTraits } from '../reasonTraits';
 
+/** The parts of a wind statement that differ when gusts are the topic. */
 export const GUST_PHRASES: Phrasebook<ReasonTraits> = {
-  gustStatement: [
-    {
-      when: { detail: ['brief', 'compact', 'minimal'] },
-      variants: ['{gustOpening} — {briefOutcome}'],
-    },
-    { when: { verdict: 'go' }, variants: ['{gustGo}'] },
-    { when: { verdict: 'caution' }, variants: ['{gustCaution}'] },
-    { variants: ['{gustNogo}'] },
-  ],
-  gustGo: [
-    {
-      variants: [
-        '{gustSubject} [are|were] close to the limit for {boat}, so head in if they build',
-        '{gustOpening} — all right for {boat}, but close to its limit',
-        '{gustClause}, near the most that {boat} takes in comfort',
-      ],
-    },
-  ],
-  gustCaution: [
-    {
-      when: { margin: 'slight' },
-      variants: [
-        '{gustOpening} — rough for {boat}',
-        '{gustClause}, just enough to {gustEffect}',
-        '{gustSubject} [will|were enough to] {gustEffect} now and then',
-      ],
-    },
-    {
-      when: { margin: 'moderate' },
-      variants: [
-        '{gustSubject} [will|were enough to] {gustEffect}, so {gustAdvice}',
-        '{gustOpening} — enough to {gustEffect}',
-        '{gustClause}, a handful in {boat}, so {gustAdvice}',
-      ],
-    },
-    {
-      variants: [
-        '{gustOpening} — very nearly too much for {boat}',
-        '{gustSubject} [will|were enough to] {gustEffect}, and any more would be too much',
-        '{gustClause}, about all that {boat} can take, so {gustAdvice}',
-      ],
-    },
-  ],
-  gustNogo: [
-    {
-      when: { margin: 'slight' },
-      variants: [
-        '{gustOpening} — too much for {boat}',
-        '{gustClause}, just past what {boat} should take on',
-        '{gustSubject} [are|were] over the limit for {boat}, so {stayAway}',
-      ],
-    },
-    {
-      when: { margin: 'moderate' },
-      variants: [
-        '{gustSubject} [could|were enough to] {windHazard}, so {stayAway}',
-        '{gustOpening} — well past the limit for {boat}',
-        '{gustClause}, enough to {windHazard}',
-      ],
-    },
-    {
-      variants: [
-        '{gustOpening} — far too much for {boat}',
-        '{gustSubject} [are|were] dangerous in {boat}, even close to shore',
-        '{gustClause}, and {boat} has no business out there',
-      ],
-    },
-  ],
-
-  gustOpening: [{ variants: ['[{gustNounPhrase}{second}|{gustClause}]'] }],
-  gustSubject: [{ variants: ['{gustNounPhrase}{secondAside}'] }],
   gustNounPhrase: [
     { when: { isForecast: true }, variants: ['{direction} gusts forecast to {gustSpeed} {where}'] },
     { variants: ['{direction} gusts to {gustSpeed} {where}'] },

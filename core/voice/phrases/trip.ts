@@ -11,8 +11,7 @@ export const TRIP_PHRASES: Phrasebook<ReasonTraits> = {
     { when: { topic: 'warning' }, variants: ['{warningOpening}'] },
     { when: { topic: 'thunder' }, variants: ['{thunderClause}'] },
     { when: { topic: 'wave' }, variants: ['{waveClause}'] },
-    { when: { topic: 'gust' }, variants: ['{gustClause}'] },
-    { when: { topic: 'wind' }, variants: ['{windClause}'] },
+    { when: { topic: ['wind', 'gust'] }, variants: ['{windClause}'] },
     { variants: ['{visibilityClause}'] },
   ],
   tripAdvice: [

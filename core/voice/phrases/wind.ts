@@ -1,6 +1,7 @@
 import type { Phrasebook } from '../phrasebook';
 import type { ReasonTraits } from '../reasonTraits';
 
+/** For the topics `wind` and `gust`. */
 export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
   windStatement: [
     {
@@ -14,7 +15,7 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
   windGo: [
     {
       variants: [
-        '{windSubject} [is|was] close to the limit for {boat}, so head in if it picks up',
+        '{windSubject} {windIs} close to the limit for {boat}, so head in if it picks up',
         '{windOpening} — all right for {boat}, but close to its limit',
         '{windClause}, near the most that {boat} takes in comfort',
       ],
@@ -24,15 +25,15 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
     {
       when: { margin: 'slight' },
       variants: [
-        '{windOpening} — a little more than {boat} likes',
+        '{windOpening} — a bit rough for {boat}',
         '{windClause}, just enough to {windEffect}',
-        '{windSubject} [is|was] on the stiff side for {boat}, so keep the trip short',
+        '{windSubject} {windIs} on the stiff side for {boat}, so keep the trip short',
       ],
     },
     {
       when: { margin: 'moderate' },
       variants: [
-        '{windSubject} [will|was enough to] {windEffect}, so {windAdvice}',
+        '{windSubject} [will|{windIs} enough to] {windEffect}, so {windAdvice}',
         '{windOpening} — enough to {windEffect}',
         '{windClause}, hard work in {boat}, so {windAdvice}',
       ],
@@ -40,7 +41,7 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
     {
       variants: [
         '{windOpening} — very nearly too much for {boat}',
-        '{windSubject} [will|was enough to] {windEffect}, and any more would be too much',
+        '{windSubject} [will|{windIs} enough to] {windEffect}, and any more would be too much',
         '{windClause}, about all that {boat} can take, so {windAdvice}',
       ],
     },
@@ -51,7 +52,7 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
       variants: [
         '{windOpening} — too much for {boat}',
         '{windClause}, just past what {boat} should take on',
-        '{windSubject} [is|was] over the limit for {boat}, so {stayAway}',
+        '{windSubject} {windIs} over the limit for {boat}, so {stayAway}',
       ],
     },
     {
@@ -65,15 +66,17 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
     {
       variants: [
         '{windOpening} — far too much for {boat}',
-        '{windSubject} [is|was] dangerous in {boat}, even close to shore',
+        '{windSubject} {windIs} dangerous in {boat}, even close to shore',
         '{windClause}, and {boat} has no business out there',
       ],
     },
   ],
 
+  windIs: [{ when: { topic: 'gust' }, variants: ['[are|were]'] }, { variants: ['[is|was]'] }],
   windOpening: [{ variants: ['[{windNounPhrase}{second}|{windClause}]'] }],
   windSubject: [{ variants: ['{windNounPhrase}{secondAside}'] }],
   windNounPhrase: [
+    { when: { topic: 'gust' }, variants: ['{gustNounPhrase}'] },
     {
       when: { isForecast: true },
       variants: ['a(n) {direction} wind forecast at {windSpeed} {where}'],
@@ -81,6 +84,7 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
     { variants: ['a(n) {windFigure}-knot {direction} wind {where}'] },
   ],
   windClause: [
+    { when: { topic: 'gust' }, variants: ['{gustClause}'] },
     {
       when: { isForecast: true },
       variants: ['the forecast [has|had] {windSpeed} of {direction} wind {where}{second}'],
@@ -89,6 +93,7 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
   ],
 
   windEffect: [
+    { when: { topic: 'gust' }, variants: ['{gustEffect}'] },
     {
       when: { hull: 'skiff' },
       variants: ['blow spray all over {boat}', 'make for a wet ride in {boat}'],
@@ -111,6 +116,7 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
     { variants: ['overpower {boat}', 'make {boat} hard to control'] },
   ],
   windAdvice: [
+    { when: { topic: 'gust' }, variants: ['{gustAdvice}'] },
     { when: { waterwayType: 'river' }, variants: ['hug the sheltered bank'] },
     { when: { waterwayType: 'icw' }, variants: ['mind the open stretches'] },
     { when: { waterwayType: 'bay' }, variants: ['keep to the sheltered shore'] },

@@ -70,7 +70,7 @@ test('share text has the launch, boat, time, headline and cards', () => {
     Stay inside: the ocean is too rough for your skiff. The Intracoastal should stay good for the rest of the day.
 
     Intracoastal: Go. An 8-knot east breeze and a light chop on the Intracoastal — easy going for a 16-foot skiff.
-    River: Go. Waves are under a foot on the river, with 8 knots of east wind — just right for a 16-foot skiff.
+    River: Go. Waves are under a foot on the river with 8 knots of east wind — just right for a 16-foot skiff.
     Nearshore: No-go. Waves are running about 2 feet on the nearshore side, just past what a 16-foot skiff should take on.
 
     From Ramp Call, using NOAA data."
