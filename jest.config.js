@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  '@gorhom',
   '@shopify/flash-list',
   'p-timeout',
 ];
@@ -22,6 +23,11 @@ module.exports = {
     ],
     transform: { '\\.(mbtiles|pbf)$': '<rootDir>/test/app/support/fileUrlTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      // The entry that Metro resolves. Babel cannot detect the worklets in the CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     clearMocks: true,
   })),
 };

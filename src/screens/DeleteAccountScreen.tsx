@@ -27,13 +27,23 @@ export function DeleteAccountScreen(): ReactElement {
       <FormScreen
         title={translate('account.delete.title')}
         footer={
-          <SubmitButton
-            variant="danger"
-            label={translate('account.delete.submit')}
-            disabled={!form.formState.isValid}
-            onPress={submit}
-            testID="deleteAccount.submit"
-          />
+          <>
+            <FormField
+              name="confirmation"
+              label={translate('account.delete.field', { word: CONFIRMATION_WORD })}
+              autoCapitalize="characters"
+              autoComplete="off"
+              enterKeyHint="done"
+              testID="deleteAccount.confirmation"
+            />
+            <SubmitButton
+              variant="danger"
+              label={translate('account.delete.submit')}
+              disabled={!form.formState.isValid}
+              onPress={submit}
+              testID="deleteAccount.submit"
+            />
+          </>
         }
       >
         <Notice
@@ -46,14 +56,6 @@ export function DeleteAccountScreen(): ReactElement {
           icon="credit-card"
           message={translate('account.delete.subscription')}
           action={{ label: translate('account.plan.manage'), onPress: openSubscriptionSettings }}
-        />
-        <FormField
-          name="confirmation"
-          label={translate('account.delete.field', { word: CONFIRMATION_WORD })}
-          autoCapitalize="characters"
-          autoComplete="off"
-          enterKeyHint="done"
-          testID="deleteAccount.confirmation"
         />
       </FormScreen>
     </FormProvider>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { EMAIL_LINK_PATHS } from '../../core/schemas/auth';
-import { InvalidLink } from '../features/auth/InvalidLink';
+import { InvalidLink, isInvalidLink } from '../features/auth/InvalidLink';
 import { OpenInAppButton } from '../features/auth/OpenInAppButton';
 import { SessionReplacementNotice } from '../features/auth/SessionReplacementNotice';
 import { FormScreen } from '../features/forms/FormScreen';
@@ -23,7 +23,7 @@ export function EmailLinkScreen({ route }: RootScreenProps<'EmailLink'>): ReactE
     await startSession(await confirmEmailLink({ token }));
   });
 
-  if (!token || errors.root?.type === 'invalid_link') {
+  if (isInvalidLink(token, errors)) {
     return <InvalidLink requestRoute="RequestEmailLink" />;
   }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { EMAIL_LINK_PATHS, passwordResetSchema } from '../../core/schemas/auth';
-import { InvalidLink } from '../features/auth/InvalidLink';
+import { InvalidLink, isInvalidLink } from '../features/auth/InvalidLink';
 import { NewPasswordFields } from '../features/auth/NewPasswordFields';
 import { OpenInAppButton } from '../features/auth/OpenInAppButton';
 import { SessionReplacementNotice } from '../features/auth/SessionReplacementNotice';
@@ -25,7 +25,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
     await startSession(await confirmPasswordReset({ token }, password));
   });
 
-  if (!token || errors.root?.type === 'invalid_link') {
+  if (isInvalidLink(token, errors)) {
     return <InvalidLink requestRoute="ForgotPassword" />;
   }
 

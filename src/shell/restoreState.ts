@@ -5,8 +5,9 @@ import { useAccountStore } from '../store/accountStore';
 import { updateClock, useClockStore } from '../store/clockStore';
 import { useConditionsStore } from '../store/conditionsStore';
 import { usePreferencesStore } from '../store/preferencesStore';
-import { useSessionStore } from '../store/sessionStore';
+import { clearOrphanedUserData, useSessionStore } from '../store/sessionStore';
 import { FONT_ASSETS } from '../theme/typography';
+import { ICON_FONT_ASSETS } from '../ui/Icon';
 
 const PERSISTED_STORES = [
   useAccountStore,
@@ -23,13 +24,16 @@ const FONT_TIMEOUT_MS = 2000;
 export async function restoreState(): Promise<void> {
   const hydration = Promise.all(PERSISTED_STORES.map((store) => store.hydrate()));
   await Promise.all([pTimeout(hydration, { milliseconds: STORAGE_TIMEOUT_MS }), loadFonts()]);
+  clearOrphanedUserData();
   // The first render must see the cache's present age, not its age when the app last ran.
   updateClock();
 }
 
 async function loadFonts(): Promise<void> {
   try {
-    await pTimeout(loadAsync(FONT_ASSETS), { milliseconds: FONT_TIMEOUT_MS });
+    await pTimeout(loadAsync({ ...FONT_ASSETS, ...ICON_FONT_ASSETS }), {
+      milliseconds: FONT_TIMEOUT_MS,
+    });
   } catch (error) {
     console.warn('Failed to load the bundled fonts; using the system font.', error);
   }

@@ -12,6 +12,7 @@ import {
 } from '../../core/schemas/account';
 import type { Boat, BoatInput } from '../../core/schemas/boat';
 import * as accountApi from '../services/api/accountApi';
+import { hasApiSession } from '../services/api/client';
 
 const accountStateSchema = accountSchema.extend({
   user: userSchema.nullable(),
@@ -61,7 +62,7 @@ export function setAccount(account: Account): void {
 
 /** Never rejects: on failure the cached account stays in use. Does nothing when signed out. */
 export async function refreshAccount(): Promise<void> {
-  if (!useAccountStore.getState().user) return;
+  if (!hasApiSession()) return;
   const initialWriteCount = writeCount;
   const account = await accountApi.fetchAccount().catch(() => null);
   if (account && writeCount === initialWriteCount) useAccountStore.setState(account);

@@ -1,9 +1,9 @@
-import { createStore } from 'zustand';
+import { create } from 'zustand';
 
 import { registerUserStore } from './userData';
 
 /** Carries a typed address between the sign-in screens. A route param would put it in the URL. */
-const draftEmailStore = createStore(() => ({ email: '' }));
+const draftEmailStore = create(() => ({ email: '' }));
 registerUserStore(draftEmailStore);
 
 export function getDraftEmail(): string {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { setAccount } from './accountStore';
+import { setAccount, useAccountStore } from './accountStore';
+import { resolveConfirmation } from './confirmationStore';
 import { createPersistedStore } from './createPersistedStore';
 import { clearUserData, registerUserStore } from './userData';
 import type { Session } from '../../core/schemas/auth';
@@ -99,7 +100,14 @@ export async function deleteAccount(): Promise<void> {
   clearUserData();
 }
 
+/** Clears an account that was restored without a token, as after an interrupted storage write. */
+export function clearOrphanedUserData(): void {
+  const isSignedIn = selectIsSignedIn(useSessionStore.getState());
+  if (!isSignedIn && useAccountStore.getState().user) clearUserData();
+}
+
 function expireSession(): void {
+  resolveConfirmation(false);
   clearUserData();
   useSessionStore.setState({ hasSessionExpired: true });
 }

@@ -46,13 +46,11 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1 },
   brand: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.md,
     paddingTop: SPACING.xl,
   },
-  mark: { width: 56, height: 56 },
+  mark: { width: 88, height: 88 },
   name: { color: BRAND_COLORS.white },
   // The overlap hides a seam of the gradient at fractional heights.
   scene: { flexGrow: 1, minHeight: 150, marginBottom: -1 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -10,6 +10,8 @@ import { FormField } from '../forms/FormField';
 export function BoatFields(): ReactElement {
   const { control, setFocus } = useFormContext<BoatFormValues>();
   const { field, fieldState } = useController({ control, name: 'hull' });
+  // The form focuses its first invalid field. The keyboard would cover the picker's error.
+  useImperativeHandle(field.ref, () => ({ focus: () => Keyboard.dismiss() }));
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { Boat } from '../../../core/schemas/boat';
 import { translate } from '../../i18n/translate';
 import { showApiError } from '../../services/api/showApiError';
-import { deleteBoat, useAccountStore } from '../../store/accountStore';
+import { deleteBoat, refreshAccount, useAccountStore } from '../../store/accountStore';
 import { requestConfirmation } from '../../store/confirmationStore';
 import { startOnboarding } from '../../store/sessionStore';
 
@@ -19,6 +19,8 @@ export async function confirmAndDeleteBoat({ id, name }: Boat): Promise<boolean>
     await deleteBoat(id);
   } catch (error) {
     showApiError(error);
+    // Another device may have deleted the boat already.
+    void refreshAccount();
     return false;
   }
   if (useAccountStore.getState().boats.length === 0) startOnboarding('boat');

@@ -23,9 +23,9 @@ export const account = {
   },
   delete: {
     title: 'Delete account',
-    warningTitle: "This happens at once and can't be undone",
+    warningTitle: "This can't be undone",
     warning:
-      'We erase {{email}} with its boats, saved launches, trips and routes, and sign out all its devices.',
+      'We erase {{email}} at once, with its boats, saved launches, trips and routes, and sign out all its devices.',
     subscription:
       "Deleting your account doesn't cancel a subscription. Cancel it in the App Store or Google Play first, or the store will keep charging you.",
     field: 'Type {{word}} to confirm',

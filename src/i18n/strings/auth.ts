@@ -31,7 +31,8 @@ export const auth = {
     send: 'Send sign-in link',
     confirmTitle: 'Finish signing in',
     confirmMessage: 'This link works once. Use it to sign in on this device.',
-    replacesSession: 'Using this link signs {{email}} out on this device first.',
+    replacesSession:
+      "You're signed in as {{email}}. If this link is for another account, you'll switch to that one.",
   },
   passwordReset: {
     title: 'Reset password',

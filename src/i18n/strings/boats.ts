@@ -26,7 +26,6 @@ export const boats = {
     length: 'Length in feet',
     lengthHint: `Like 16, 16.5 or 16' 6".`,
     hull: 'Hull type',
-    limitsHint: 'Enter a length and pick a hull to see what your boat can take.',
     missing: 'This boat is no longer in your account',
   },
   discard: {

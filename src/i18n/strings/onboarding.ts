@@ -3,7 +3,7 @@ export const onboarding = {
   skip: 'Skip for now',
   launch: {
     title: 'Where do you put in?',
-    message: "Pick your usual ramp or marina. We'll check every waterway you can reach from it.",
+    message: "Pick your usual ramp or marina. We'll check every waterway it reaches.",
     action: 'Find a launch',
   },
   boat: {
@@ -14,7 +14,7 @@ export const onboarding = {
   notice: {
     title: "You're the skipper",
     message:
-      "A verdict is advice, drawn from buoys and forecasts that can be late or wrong. It doesn't cover inlets, currents, depth or ice. Look at the water before you launch: the call is yours.",
+      "A verdict is advice, drawn from buoys and forecasts that can be late or wrong. It doesn't cover inlets, currents, depth or ice. Look at the water: the call is yours.",
     acknowledge: 'I understand',
   },
 } as const;

@@ -23,12 +23,12 @@ export function setApiBaseUrl(baseUrl: string): void {
   httpClient.defaults.baseURL = baseUrl;
 }
 
-export function getApiUrl(path: string): string {
-  return httpClient.getUri({ url: path });
-}
-
 export function setApiSession(session: ApiSession | null): void {
   currentSession = session;
+}
+
+export function hasApiSession(): boolean {
+  return currentSession !== null;
 }
 
 /**
