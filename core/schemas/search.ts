@@ -14,6 +14,7 @@ export const searchQuerySchema = z
     q: z
       .string()
       .max(MAX_QUERY_LENGTH, `Keep the search to ${MAX_QUERY_LENGTH} characters or fewer.`)
+      .refine((query) => !query.includes('\0'), 'The search has a character that is not allowed.')
       .default(''),
     kind: launchKindSchema.optional(),
     lat: numericParameterSchema.pipe(coordinatesSchema.shape.lat).optional(),

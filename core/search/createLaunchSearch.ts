@@ -1,9 +1,5 @@
 import type { CatalogIndex } from '../catalog/catalogIndex';
 import { requireDefined } from '../requireDefined';
-import type { CatalogLaunch } from '../schemas/catalog';
-import type { LaunchKind } from '../schemas/launch';
-import type { Coordinates } from '../schemas/primitives';
-import type { SearchResult } from '../schemas/search';
 import { matchQuery, type QueryMatches } from './matchQuery';
 import { createNearnessGetter, getNearnessAtDistance, toUnitVector } from './nearness';
 import { parseQuery } from './parseQuery';
@@ -11,6 +7,9 @@ import { selectBest } from './selectBest';
 import { createTextIndex } from './textIndex';
 import { toSearchResult } from './toSearchResult';
 import { findZipCentroid, type ZipCentroids } from './zipCentroids';
+import type { LaunchKind } from '../schemas/launch';
+import type { Coordinates } from '../schemas/primitives';
+import type { SearchResult } from '../schemas/search';
 
 export interface SearchRequest {
   /** A blank query matches every launch. */

@@ -7,6 +7,9 @@ export interface ParsedQuery {
   words: string[] | undefined;
 }
 
+/** Bounds the work of one query. Later words are ignored, which can only widen the results. */
+const MAX_WORD_COUNT = 12;
+
 const DIGIT_SEPARATORS = /[\s.,\u2010-\u2015-]/g;
 
 /** Five digits, then any part of a ZIP+4 suffix. */
@@ -22,6 +25,6 @@ export function parseQuery(query: string): ParsedQuery {
   if (zipAlone || text === '') return { zip: zipAlone, words: undefined };
 
   const zip = ZIP_AMONG_WORDS.exec(text)?.[1];
-  const words = splitWords(text.replace(ZIP_AMONG_WORDS, ' '));
+  const words = splitWords(text.replace(ZIP_AMONG_WORDS, ' ')).slice(0, MAX_WORD_COUNT);
   return { zip, words: zip && words.every((word) => STOP_WORDS.has(word)) ? undefined : words };
 }

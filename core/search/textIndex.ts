@@ -1,10 +1,10 @@
 import { appendToGroup } from '../appendToGroup';
 import type { CatalogIndex } from '../catalog/catalogIndex';
 import { requireDefined } from '../requireDefined';
-import type { CatalogLaunch } from '../schemas/catalog';
 import { STATE_NAMES } from './stateNames';
 import { createVocabulary, type Vocabulary } from './vocabulary';
 import { isSignificantWord, tokenizeCatalogText, WORDS_BY_KIND } from './words';
+import type { CatalogLaunch } from '../schemas/catalog';
 
 export type Field = 'name' | 'town' | 'kind' | 'zip' | 'homeWaterway' | 'otherWaterway' | 'state';
 

@@ -12,6 +12,9 @@ export interface Vocabulary {
 const MIN_LENGTH_FOR_INITIAL_TYPO = 5;
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 
+/** uFuzzy's pattern grows with the square of the word's length. */
+const MAX_LENGTH_FOR_TYPOS = 24;
+
 /** Matches the start of a word with one letter wrong, missing, extra or transposed. */
 const singleTypoMatcher = new UFuzzy({ intraMode: 1, intraSlice: [0, Infinity], interLft: 2 });
 
@@ -50,6 +53,8 @@ function listTwoTypoCorrections(vocabulary: Vocabulary, typedWord: string): stri
 
 /** Lists the words that `typedWord` may be a misspelling of. Rarer typos are the fallback. */
 export function listCorrections(vocabulary: Vocabulary, typedWord: string): string[] {
+  if (typedWord.length > MAX_LENGTH_FOR_TYPOS) return [];
+
   const likelyWords = filterBySingleTypo(
     listWordsWithSameInitial(vocabulary, typedWord),
     typedWord,

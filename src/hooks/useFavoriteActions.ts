@@ -32,12 +32,13 @@ async function reportFailure(
     await request;
     return true;
   } catch (error) {
-    const { code, message } = toApiError(error);
+    const { code, status, message } = toApiError(error);
     const reason =
       code === 'favorite_limit'
         ? translate('favorites.limit', { limit: MAX_FAVORITE_COUNT })
         : message;
-    if (code !== 'session_changed') showToast(translate(messageKey, { reason }), 'error');
+    const hasSessionEnded = code === 'session_changed' || status === 401;
+    if (!hasSessionEnded) showToast(translate(messageKey, { reason }), 'error');
     return false;
   }
 }

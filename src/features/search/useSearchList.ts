@@ -57,7 +57,7 @@ export function useSearchList(
       !origin && activeLaunch
         ? translate('search.nearLaunch', { name: activeLaunch.name })
         : translate('search.nearby');
-    const favoriteItems = listFavoriteItems(catalogIndex, favorites, request);
+    const favoriteItems = listFavoriteItems(favorites, request);
     const items = [
       ...createSection(translate('search.saved'), favoriteItems),
       ...createSection(nearbyTitle, nearbyLaunches.map(toResultItem)),

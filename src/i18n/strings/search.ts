@@ -19,7 +19,7 @@ export const search = {
   },
   location: {
     request: 'Use my location',
-    off: 'Location is off. Allow it in your settings to see the launches nearest you.',
+    off: "Can't get your location. Check that it is on and allowed in your settings.",
   },
   noMatch: {
     title: 'No ramps or marinas match — try the map.',

@@ -128,6 +128,10 @@ describe('matching', () => {
     }
   });
 
+  it('ignores the words after the twelfth', () => {
+    expect(findNames(`${'annapolis '.repeat(12)}truxtun`)).toEqual(findNames('annapolis'));
+  });
+
   it('accepts any text', () => {
     const queries = fc.string({ unit: 'binary', maxLength: MAX_QUERY_LENGTH });
     fc.assert(
