@@ -2,7 +2,7 @@ import { capitalizeText, joinList } from './grammar';
 import type { Waterway, WaterwayType } from '../schemas/launch';
 import type { AssessmentRequest } from '../verdict/types';
 
-export interface WaterwayNames {
+interface WaterwayNames {
   /** For example "Intracoastal". */
   title: string;
   /** For example "Tolomato River". */

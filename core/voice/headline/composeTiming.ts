@@ -25,7 +25,7 @@ interface Timeline {
   windowDay: DayAssessment;
 }
 
-export interface Timing {
+interface Timing {
   /** Empty when there is nothing to say. */
   text: string;
   /** True when `text` gives a deadline or a warning. */

@@ -8,7 +8,7 @@ export const VISIBILITY_PHRASES: Phrasebook<ReasonTraits> = {
       when: { verdict: 'go' },
       variants: [
         '{visibilityClause}, near the limit, so turn back if it gets any thicker',
-        '{visibilityClause} — enough to run by, but close to the limit',
+        '{visibilityClause} — enough to find your way, but close to the limit',
       ],
     },
     {

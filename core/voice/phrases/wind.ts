@@ -15,7 +15,7 @@ export const WIND_PHRASES: Phrasebook<ReasonTraits> = {
   windGo: [
     {
       variants: [
-        '{windSubject} {windIs} close to the limit for {boat}, so head in if it picks up',
+        '{windSubject} {windIs} close to the limit for {boat}, so head in if it blows harder',
         '{windOpening} — all right for {boat}, but close to its limit',
         '{windClause}, near the most that {boat} takes in comfort',
       ],
