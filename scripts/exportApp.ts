@@ -10,10 +10,18 @@ interface ExportOptions {
   /** Must be inside `projectDirectory`. */
   outputDirectory: string;
   platform: 'ios' | 'android' | 'web';
+  /** Default: true. Tests skip minification to shorten the export. */
+  isMinified?: boolean;
 }
 
-export function exportApp({ projectDirectory, outputDirectory, platform }: ExportOptions): void {
+export function exportApp({
+  projectDirectory,
+  outputDirectory,
+  platform,
+  isMinified = true,
+}: ExportOptions): void {
   const flags = ['--platform', platform, '--output-dir', outputDirectory, '--source-maps'];
+  if (!isMinified) flags.push('--no-minify');
   execFileSync('npx', ['expo', 'export', ...flags], {
     cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
@@ -22,9 +30,9 @@ export function exportApp({ projectDirectory, outputDirectory, platform }: Expor
 }
 
 /** Exports the development entry for the web, and returns the output directory. */
-export function exportDevApp(): string {
+export function exportDevApp({ isMinified = true } = {}): string {
   const projectDirectory = path.join(ROOT_DIRECTORY, 'dev');
   const outputDirectory = path.join(projectDirectory, 'dist');
-  exportApp({ projectDirectory, outputDirectory, platform: 'web' });
+  exportApp({ projectDirectory, outputDirectory, platform: 'web', isMinified });
   return outputDirectory;
 }

@@ -52,7 +52,7 @@ describe.each(BUILD_TARGETS)('the %s bundle', (target) => {
 describe('the development export, as a control', () => {
   let directory: string;
   beforeAll(() => {
-    directory = exportDevApp();
+    directory = exportDevApp({ isMinified: false });
   });
 
   test('is detected by its files', () => {

@@ -7,7 +7,7 @@ export default async function setUpBrowserTests() {
   await requireDatabaseServer();
   if (process.env.TEST_APP_URL) return undefined;
 
-  const staticServer = await serveWebExport(exportDevApp());
+  const staticServer = await serveWebExport(exportDevApp({ isMinified: false }));
   process.env.TEST_APP_URL = staticServer.url;
   return staticServer.close;
 }
