@@ -1,8 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { ConditionsService } from './conditions/conditionsService';
 import type { Database } from './db/database';
 import type { Settings } from './settings';
+import type { PushSender } from './trips/pushSender';
 import type { CatalogIndex } from '../core/catalog/catalogIndex';
 import type { Instant } from '../core/schemas/primitives';
 
@@ -11,9 +13,19 @@ export interface Clock {
   now(): Instant;
 }
 
-export interface ServerContext {
+/** What an entry point hands to the server. */
+export interface ServerDependencies {
   settings: Settings;
   clock: Clock;
+  /** Default: the catalog that `settings` names. */
+  catalog?: CatalogIndex;
+  /** Without one, every receipt is refused. */
+  receiptVerifier?: ReceiptVerifier;
+  /** Without one, trip alerts reach only an open app. */
+  pushSender?: PushSender;
+}
+
+export interface ServerContext extends ServerDependencies {
   db: Database;
   log: FastifyBaseLogger;
   catalog: CatalogIndex;

@@ -3,11 +3,14 @@ import { registerAuthentication } from './accounts/authentication';
 import { registerAuthRoutes } from './accounts/authRoutes';
 import { createExpiryTask } from './accounts/createExpiryTask';
 import { createProofEmailTask } from './accounts/proofDelivery';
+import { registerBillingRoutes } from './billing/billingRoutes';
+import { createEntitlementTask } from './billing/refreshEntitlements';
 import { registerBoatRoutes } from './boats/boatRoutes';
+import { registerCameraRoutes } from './cameras/cameraRoutes';
 import { createFeedStore } from './conditions/cache/feedStore';
 import { createConditionsService } from './conditions/conditionsService';
 import { createPruneTask } from './conditions/createPruneTask';
-import type { Clock, ServerContext } from './context';
+import type { ServerContext, ServerDependencies } from './context';
 import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { registerFavoriteRoutes } from './favorites/favoriteRoutes';
@@ -19,12 +22,9 @@ import { startJobRunner, type TaskDefinition } from './jobs/startJobRunner';
 import { registerCatalogRoutes } from './launches/catalogRoutes';
 import { registerConditionsRoutes } from './launches/conditionsRoutes';
 import { loadCatalog } from './loadCatalog';
-import type { Settings } from './settings';
-
-interface ServerDependencies {
-  settings: Settings;
-  clock: Clock;
-}
+import { registerSavedRouteRoutes } from './savedRoutes/savedRouteRoutes';
+import { createTripTask } from './trips/monitorTrips';
+import { registerTripRoutes } from './trips/tripRoutes';
 
 export interface Server {
   /** `app.listen()` starts serving. `app.close()` drains requests, then jobs, then connections. */
@@ -41,6 +41,10 @@ function registerRoutes(app: App, context: ServerContext): void {
   registerFavoriteRoutes(app, context);
   registerCatalogRoutes(app, context);
   registerConditionsRoutes(app, context);
+  registerBillingRoutes(app, context);
+  registerSavedRouteRoutes(app, context);
+  registerTripRoutes(app, context);
+  registerCameraRoutes(app, context);
 }
 
 function createTasks(context: ServerContext): TaskDefinition[] {
@@ -49,17 +53,20 @@ function createTasks(context: ServerContext): TaskDefinition[] {
     createExpiryTask(context),
     createUnlockTask(context),
     createPruneTask(context),
+    createEntitlementTask(context),
+    createTripTask(context),
   ];
 }
 
 /** Migrates the database and starts the job runner. The caller starts listening. */
-export async function createServer({ settings, clock }: ServerDependencies): Promise<Server> {
-  const catalog = await loadCatalog(settings.catalogPath);
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const { settings } = dependencies;
+  const catalog = dependencies.catalog ?? (await loadCatalog(settings.catalogPath));
   const app = await createHttpApp(settings);
   const db = openDatabase(settings.databaseUrl, app.log);
-  const dependencies = { settings, clock, db, log: app.log, catalog };
-  const conditions = createConditionsService({ ...dependencies, store: createFeedStore(db) });
-  const context: ServerContext = { ...dependencies, conditions };
+  const services = { ...dependencies, db, log: app.log, catalog };
+  const conditions = createConditionsService({ ...services, store: createFeedStore(db) });
+  const context: ServerContext = { ...services, conditions };
   registerRoutes(app, context);
 
   await migrateDatabase(db);

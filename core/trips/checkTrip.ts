@@ -1,18 +1,18 @@
 import type { OutageKind, TripAlertState, TripEvent, WaterwayAlertState } from './types';
 import { getWeatherVerdict, updateWaterwayAlertState } from './waterwayAlertState';
 import type { Warning } from '../schemas/conditions';
-import type { Verdict } from '../schemas/status';
+import type { Trip } from '../schemas/trip';
 import { assessCurrent } from '../verdict/assessCurrent';
-import { compareVerdicts, getWorstVerdict } from '../verdict/ranking';
+import { compareVerdicts } from '../verdict/ranking';
 import type { AssessmentRequest, CurrentAssessment } from '../verdict/types';
 import { listWarnings } from '../verdict/warnings';
+import { getWaterwayNames } from '../voice/waterwayNames';
 
 const EMPTY_STATE: TripAlertState = { waterways: {}, knownEventKeys: [], reportedOutages: [] };
 const INITIAL_WATERWAY_STATE: WaterwayAlertState = { baseline: 'go', improvedAt: null };
 
 export interface TripCheck {
-  /** The worst waterway's verdict. */
-  verdict: Verdict;
+  waterways: Trip['waterways'];
   state: TripAlertState;
   /** At most one event per check. */
   event: TripEvent | null;
@@ -75,7 +75,7 @@ export function checkTrip(
   const reportedOutages = listOutages(assessments).filter(
     (kind) => !isOutageDeferred || state.reportedOutages.includes(kind),
   );
-  const waterways = Object.fromEntries(
+  const waterwayStates = Object.fromEntries(
     assessments.map((assessment) => [
       assessment.waterway.id,
       updateWaterwayAlertState(getWaterwayState(state, assessment), assessment),
@@ -84,8 +84,12 @@ export function checkTrip(
   const knownEventKeys = [...state.knownEventKeys, ...newWarnings.map(({ eventKey }) => eventKey)];
 
   return {
-    verdict: getWorstVerdict(assessments.map(({ verdict }) => verdict)),
-    state: { waterways, knownEventKeys, reportedOutages },
+    waterways: assessments.map(({ waterway, verdict }) => ({
+      waterwayId: waterway.id,
+      title: getWaterwayNames(waterway, conditions.launch.waterways).title,
+      verdict,
+    })),
+    state: { waterways: waterwayStates, knownEventKeys, reportedOutages },
     event,
   };
 }

@@ -3,19 +3,16 @@ import { fastify, type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
+import type { Fakes } from './startFakes';
 import type { Server } from '../../server/createServer';
 import type { ControlState } from '../control/controlState';
 import type { DrivableClock } from '../drivableClock';
-import type { MailInbox } from '../mail/startMailInbox';
 import { FAULTS, PROVIDERS } from '../noaa/providers';
 import { SCENARIO_NAMES } from '../noaa/scenarios';
-import type { FakeNoaa } from '../noaa/startFakeNoaa';
 
-export interface ControlTargets {
+export interface ControlTargets extends Fakes {
   server: Server;
   clock: DrivableClock;
-  mail: MailInbox;
-  noaa: FakeNoaa;
 }
 
 /** Keeps other sites that are open in the developer's browser from reading the inbox. */

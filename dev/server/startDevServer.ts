@@ -1,19 +1,17 @@
 import type { FastifyListenOptions } from 'fastify';
 
 import { createControlApp, type ControlTargets } from './controlRoutes';
+import { startFakes } from './startFakes';
 import { createServer } from '../../server/createServer';
-import { loadCatalog } from '../../server/loadCatalog';
 import { parseSettings } from '../../server/settings';
 import type { DevAddresses } from '../addresses';
 import type { DrivableClock } from '../drivableClock';
-import { startMailInbox } from '../mail/startMailInbox';
-import { startFakeNoaa } from '../noaa/startFakeNoaa';
 
 interface DevServerOptions {
   /** Server settings. `DATABASE_URL` and `PUBLIC_URL` are required. */
   environment: Record<string, string | undefined>;
   clock: DrivableClock;
-  /** Reads the real providers instead of the fake. */
+  /** Reads the real providers and cameras instead of their fakes. */
   isLive?: boolean;
   apiAddress?: FastifyListenOptions;
   controlAddress?: FastifyListenOptions;
@@ -33,33 +31,31 @@ export async function startDevServer({
   apiAddress = EPHEMERAL_ADDRESS,
   controlAddress = EPHEMERAL_ADDRESS,
 }: DevServerOptions): Promise<DevServer> {
-  const { catalog } = await loadCatalog(environment.CATALOG_PATH);
-  const noaa = await startFakeNoaa({ clock, catalog });
-  const mail = await startMailInbox();
+  const { dependencies, ...fakes } = await startFakes(clock, environment.CATALOG_PATH);
   const settings = parseSettings({
     MAIL_FROM: 'Ramp Call <no-reply@example.com>',
     CONTACT_EMAIL: 'developer@example.com',
     LOG_LEVEL: 'warn',
     REQUESTS_PER_MINUTE: '1000000',
     ...environment,
-    ...(isLive ? {} : noaa.environment),
-    SMTP_URL: mail.url,
+    ...(isLive ? {} : fakes.noaa.environment),
+    SMTP_URL: fakes.mail.url,
   });
 
-  const server = await createServer({ settings, clock });
+  const catalog = isLive ? undefined : dependencies.catalog;
+  const server = await createServer({ ...dependencies, catalog, settings });
   // The database may hold readings from another scenario or clock.
   await server.context.conditions.clearCache();
 
-  const targets = { server, clock, mail, noaa };
+  const targets = { ...fakes, server, clock };
   const controlApp = createControlApp(targets, isLive);
   return {
     ...targets,
     apiUrl: await server.app.listen(apiAddress),
     controlUrl: await controlApp.listen(controlAddress),
     close: async () => {
-      await Promise.all([controlApp.close(), noaa.close()]);
+      await Promise.all([controlApp.close(), fakes.close()]);
       await server.app.close();
-      await mail.close();
     },
   };
 }

@@ -1,13 +1,9 @@
-import * as z from 'zod';
-
 import { addBoat, deleteBoat, updateBoat } from './boats';
 import { accountSchema, boatListSchema } from '../../core/schemas/account';
 import { boatInputSchema, boatSchema } from '../../core/schemas/boat';
 import { requireCaller } from '../accounts/authentication';
 import type { ServerContext } from '../context';
-import type { App } from '../http/app';
-
-const boatParamsSchema = z.object({ id: z.uuid() });
+import { type App, uuidParamsSchema } from '../http/app';
 
 export function registerBoatRoutes(app: App, context: ServerContext): void {
   app.get('/boats', { schema: { response: { 200: boatListSchema } } }, (request) => ({
@@ -25,14 +21,14 @@ export function registerBoatRoutes(app: App, context: ServerContext): void {
 
   app.put(
     '/boats/:id',
-    { schema: { params: boatParamsSchema, body: boatInputSchema, response: { 200: boatSchema } } },
+    { schema: { params: uuidParamsSchema, body: boatInputSchema, response: { 200: boatSchema } } },
     (request) =>
       updateBoat(context, requireCaller(request).user.id, request.params.id, request.body),
   );
 
   app.delete(
     '/boats/:id',
-    { schema: { params: boatParamsSchema, response: { 200: accountSchema } } },
+    { schema: { params: uuidParamsSchema, response: { 200: accountSchema } } },
     (request) => deleteBoat(context, requireCaller(request).user.id, request.params.id),
   );
 }

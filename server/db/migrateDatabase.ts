@@ -5,6 +5,8 @@ import { accountsMigration } from './migrations/accounts';
 import { boatsMigration } from './migrations/boats';
 import { conditionsMigration } from './migrations/conditions';
 import { favoritesMigration } from './migrations/favorites';
+import { subscriptionsMigration } from './migrations/subscriptions';
+import { tripsMigration } from './migrations/trips';
 
 /** Applied in key order. Append only: a released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -12,6 +14,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002_boats': boatsMigration,
   '0003_favorites': favoritesMigration,
   '0004_conditions': conditionsMigration,
+  '0005_subscriptions': subscriptionsMigration,
+  '0006_trips': tripsMigration,
 };
 
 /** Safe to call from several servers at once: the migrator holds an advisory lock. */

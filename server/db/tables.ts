@@ -1,6 +1,8 @@
-import type { GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 import type { Hull } from '../../core/schemas/boat';
+import type { Trip } from '../../core/schemas/trip';
+import type { TripAlertState } from '../../core/trips/types';
 
 export interface UsersTable {
   id: GeneratedAlways<string>;
@@ -10,7 +12,7 @@ export interface UsersTable {
   created_at: Date;
   active_boat_id: string | null;
   active_launch_id: string | null;
-  /** The end of the verified subscription period. */
+  /** The latest `access_until` of the user's entitlements. */
   pro_until: Date | null;
 }
 
@@ -71,6 +73,57 @@ interface FeedCacheTable {
   expires_at: Date;
 }
 
+interface EntitlementsTable {
+  purchase_id: string;
+  user_id: string;
+  receipt: string;
+  /** The end of the paid period plus a grace period. */
+  access_until: Date;
+  next_check_at: Date;
+}
+
+interface RoutesTable {
+  id: GeneratedAlways<string>;
+  sequence_number: GeneratedAlways<string>;
+  user_id: string;
+  launch_id: string;
+  waterway_ids: string[];
+}
+
+interface TripsTable {
+  id: GeneratedAlways<string>;
+  sequence_number: GeneratedAlways<string>;
+  /** Incremented by each check, for optimistic concurrency control. */
+  revision: Generated<number>;
+  user_id: string;
+  launch_id: string;
+  boat_id: string | null;
+  uses_24_hour_clock: boolean;
+  start_at: Date;
+  end_by: Date;
+  state: Trip['state'];
+  last_check_at: Date;
+  waterway_verdicts: JSONColumnType<Trip['waterways']>;
+  alert_state: JSONColumnType<TripAlertState>;
+}
+
+interface TripAlertsTable {
+  id: GeneratedAlways<string>;
+  sequence_number: GeneratedAlways<string>;
+  trip_id: string;
+  title: string;
+  body: string;
+  created_at: Date;
+}
+
+/** The outbox: one row per alert and device, deleted once the push is sent. */
+interface AlertDeliveriesTable {
+  id: GeneratedAlways<string>;
+  alert_id: string;
+  token_hash: Buffer;
+  next_attempt_at: Date;
+}
+
 export interface Tables {
   users: UsersTable;
   sessions: SessionsTable;
@@ -79,4 +132,9 @@ export interface Tables {
   boats: BoatsTable;
   favorites: FavoritesTable;
   feed_cache: FeedCacheTable;
+  entitlements: EntitlementsTable;
+  routes: RoutesTable;
+  trips: TripsTable;
+  trip_alerts: TripAlertsTable;
+  alert_deliveries: AlertDeliveriesTable;
 }

@@ -17,4 +17,6 @@ export type App = FastifyInstance<
   ZodTypeProvider
 >;
 
+export const uuidParamsSchema = z.object({ id: z.uuid() });
+
 export const NO_CONTENT_RESPONSE = { 204: z.null() };

@@ -1,9 +1,4 @@
-export interface PushMessage {
-  title: string;
-  body: string;
-  /** The payload that the server sent with the notification. */
-  data: Record<string, string>;
-}
+import type { PushMessage } from '../../core/trips/pushMessage';
 
 /** An adapter for a push notification service. */
 export interface Push {

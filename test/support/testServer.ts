@@ -1,8 +1,7 @@
 import { createApiClients } from './apiClient';
 import { createTestDatabase } from './database';
 import { createDrivableClock, type DrivableClock } from '../../dev/drivableClock';
-import { startMailInbox } from '../../dev/mail/startMailInbox';
-import { startFakeNoaa } from '../../dev/noaa/startFakeNoaa';
+import { startFakes } from '../../dev/server/startFakes';
 import { createServer } from '../../server/createServer';
 import { parseSettings } from '../../server/settings';
 
@@ -12,12 +11,11 @@ type TestServerOptions = Partial<Omit<Parameters<typeof createServer>[0], 'setti
   environment?: Record<string, string>;
 };
 
-/** Starts a throwaway database, a mail inbox and a fake NOAA, and returns settings for them. */
+/** Starts a throwaway database and the fakes, and returns settings for them. */
 export async function startTestServices(clock = createDrivableClock()) {
-  const [database, inbox, noaa] = await Promise.all([
+  const [database, { mail: inbox, ...fakes }] = await Promise.all([
     createTestDatabase(),
-    startMailInbox(),
-    startFakeNoaa({ clock }),
+    startFakes(clock),
   ]);
   const environment = {
     DATABASE_URL: database.url,
@@ -28,12 +26,12 @@ export async function startTestServices(clock = createDrivableClock()) {
     PORT: '0',
     REQUESTS_PER_MINUTE: '1000000000',
     LOG_LEVEL: 'silent',
-    ...noaa.environment,
+    ...fakes.noaa.environment,
   };
   async function close() {
-    await Promise.all([database.drop(), inbox.close(), noaa.close()]);
+    await Promise.all([database.drop(), fakes.close()]);
   }
-  return { clock, databaseUrl: database.url, inbox, noaa, environment, close };
+  return { ...fakes, clock, databaseUrl: database.url, inbox, environment, close };
 }
 
 export type TestServices = Awaited<ReturnType<typeof startTestServices>>;
@@ -44,7 +42,11 @@ export async function startServerInstance(
   { environment, ...dependencies }: TestServerOptions = {},
 ) {
   const settings = parseSettings({ ...services.environment, ...environment });
-  const { app, context } = await createServer({ clock: services.clock, ...dependencies, settings });
+  const { app, context } = await createServer({
+    ...services.dependencies,
+    ...dependencies,
+    settings,
+  });
   const url = await app.listen({ host: settings.host, port: settings.port });
   return { app, context, url, ...createApiClients({ baseURL: url }), close: () => app.close() };
 }

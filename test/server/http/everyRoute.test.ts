@@ -25,6 +25,10 @@ const createValidValues = () => ({
   code: '12345678',
   proof: { token: 'unknown' },
   pushToken: 'device-1',
+  receipt: 'unknown',
+  durationMinutes: 240,
+  uses24HourClock: true,
+  waterwayIds: ['st-augustine-tolomato', 'st-augustine-nearshore'],
   id: LAUNCH_ID,
   launchId: LAUNCH_ID,
   activeLaunchId: LAUNCH_ID,
@@ -155,7 +159,8 @@ describe("another user's IDs", async () => {
 
 describe.each(listCases((route) => route.fields.length > 0))('%s', (_name, route) => {
   test.each(route.fields)('rejects invalid values of $name', async ({ location, name }) => {
-    for (const value of location === 'body' ? INVALID_JSON_VALUES : INVALID_TEXTS) {
+    const values = location === 'body' ? INVALID_JSON_VALUES : INVALID_TEXTS;
+    for (const value of values.filter((candidate) => candidate !== createValidValues()[name])) {
       expectClientError(await sendRequest(route, { ...caller, overrides: { [name]: value } }));
     }
   });
