@@ -3,7 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { BoatFields } from './BoatFields';
-import { BoatLimitsPreview } from './BoatLimitsPreview';
+import { BoatFormFooter } from './BoatFormFooter';
 import { confirmAndDeleteBoat } from './confirmAndDeleteBoat';
 import { confirmDiscard, useBoatForm } from './useBoatForm';
 import type { Boat } from '../../../core/schemas/boat';
@@ -13,7 +13,6 @@ import { Button } from '../../ui/Button';
 import { MenuCard } from '../../ui/MenuCard';
 import { MenuRow } from '../../ui/MenuRow';
 import { FormScreen } from '../forms/FormScreen';
-import { SubmitButton } from '../forms/SubmitButton';
 
 /** Edits `boat`, or adds a boat when it is undefined. */
 export function BoatEditor({ boat }: { boat: Boat | undefined }): ReactElement {
@@ -53,16 +52,7 @@ export function BoatEditor({ boat }: { boat: Boat | undefined }): ReactElement {
             testID="boatForm.cancel"
           />
         }
-        footer={
-          <>
-            <BoatLimitsPreview />
-            <SubmitButton
-              label={translate('common.save')}
-              onPress={submit}
-              testID="boatForm.save"
-            />
-          </>
-        }
+        footer={<BoatFormFooter submitLabel={translate('common.save')} onSubmit={submit} />}
         testID="boatForm.screen"
       >
         <BoatFields />

@@ -7,9 +7,8 @@ import { translate } from '../../i18n/translate';
 import { finishOnboarding } from '../../store/sessionStore';
 import { Screen } from '../../ui/Screen';
 import { BoatFields } from '../boats/BoatFields';
-import { BoatLimitsPreview } from '../boats/BoatLimitsPreview';
+import { BoatFormFooter } from '../boats/BoatFormFooter';
 import { confirmDiscard, useBoatForm } from '../boats/useBoatForm';
-import { SubmitButton } from '../forms/SubmitButton';
 
 export function BoatStep(): ReactElement {
   const { form, submit } = useBoatForm({ onSaved: finishOnboarding });
@@ -25,14 +24,7 @@ export function BoatStep(): ReactElement {
         width="narrow"
         header={<OnboardingHeader step="boat" onSkip={() => void skipStep()} />}
         footer={
-          <>
-            <BoatLimitsPreview />
-            <SubmitButton
-              label={translate('onboarding.boat.action')}
-              onPress={submit}
-              testID="boatForm.save"
-            />
-          </>
+          <BoatFormFooter submitLabel={translate('onboarding.boat.action')} onSubmit={submit} />
         }
         testID="onboarding.boat"
       >
