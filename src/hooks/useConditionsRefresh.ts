@@ -1,7 +1,7 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
+import { useIsOffline } from './useIsOffline';
 import { useResumeOrReconnect } from './useResumeOrReconnect';
 import type { ApiError } from '../services/api/ApiError';
 import { useClockStore } from '../store/clockStore';
@@ -22,7 +22,7 @@ export interface ConditionsRefresh {
 /** Refreshes a launch's conditions while the calling screen is focused. */
 export function useConditionsRefresh(launchId: string): ConditionsRefresh {
   const isFocused = useIsFocused();
-  const isOffline = useNetInfo().isConnected === false;
+  const isOffline = useIsOffline();
   const lastRefresh = useRefreshStore((state) => state.refreshes.get(launchId));
   const isDue = useClockStore((clock) => isRefreshDue(lastRefresh, clock));
 

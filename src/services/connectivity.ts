@@ -1,4 +1,4 @@
-import { configure } from '@react-native-community/netinfo';
+import { configure, fetch as fetchNetworkState } from '@react-native-community/netinfo';
 
 /** Points NetInfo's reachability probe at our API. Its default is a third party's server. */
 export function configureConnectivity(apiUrl: string): void {
@@ -6,4 +6,6 @@ export function configureConnectivity(apiUrl: string): void {
     reachabilityUrl: `${apiUrl.replace(/\/$/, '')}/health`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
   });
+  // Until NetInfo has a state, each new listener would send its own probe.
+  void fetchNetworkState();
 }

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 
 import { createPersistedStore } from './createPersistedStore';
-import { MINUTE_MS } from '../../core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '../../core/time/durations';
+
+export const CLOCK_RESOLUTION_MS = 15 * SECOND_MS;
 
 /** Allows for the small corrections of network time synchronization. */
 const ROLLBACK_TOLERANCE_MS = MINUTE_MS;
@@ -34,9 +36,12 @@ export function updateClock(): ClockReading {
   return reading;
 }
 
-/** Returns null when the device clock was set back between `start` and `end`. */
+/**
+ * Rounds up to the clock's resolution, so that readings in quick succession cause no re-render.
+ * Returns null when the device clock was set back between `start` and `end`.
+ */
 export function getElapsedMs(start: ClockReading, end: ClockReading): number | null {
   const elapsedMs = end.deviceTime - start.deviceTime;
   if (start.rollbackCount !== end.rollbackCount || elapsedMs < -ROLLBACK_TOLERANCE_MS) return null;
-  return Math.max(0, elapsedMs);
+  return Math.max(0, Math.ceil(elapsedMs / CLOCK_RESOLUTION_MS)) * CLOCK_RESOLUTION_MS;
 }

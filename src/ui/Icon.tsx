@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import type { ColorName } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeContext';
 
+export const ICON_FONT_ASSETS = MaterialCommunityIcons.font;
+
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 interface IconProps {

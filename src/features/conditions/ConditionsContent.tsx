@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BestWindow } from './BestWindow';
@@ -9,7 +9,11 @@ import { UnlistedLaunch } from './UnlistedLaunch';
 import { VerdictPrompt } from './VerdictPrompt';
 import { WarningList } from './WarningList';
 import { WaterwayList } from './WaterwayList';
-import type { BoatReport, LaunchConditions } from '../../hooks/useLaunchConditions';
+import type {
+  BoatReport,
+  ConditionsSnapshot,
+  LaunchConditions,
+} from '../../hooks/useLaunchConditions';
 import { translate } from '../../i18n/translate';
 import { SPACING } from '../../theme/tokens';
 import { useWidthClass } from '../../theme/useWidthClass';
@@ -25,11 +29,19 @@ interface ConditionsContentProps {
 
 /** A launch's verdicts, best window, tide and warnings, as Today and Launch Detail show them. */
 export function ConditionsContent({ launchConditions }: ConditionsContentProps): ReactElement {
-  const hasTwoColumns = useWidthClass() === 'expanded';
   const { snapshot, boatReport, error } = launchConditions;
   if (error?.code === 'launch_not_found') return <UnlistedLaunch />;
   if (!snapshot) return <MissingConditions launchConditions={launchConditions} />;
+  return <Sections snapshot={snapshot} boatReport={boatReport} />;
+}
 
+interface SectionsProps {
+  snapshot: ConditionsSnapshot;
+  boatReport: BoatReport | null;
+}
+
+const Sections = memo(function Sections({ snapshot, boatReport }: SectionsProps): ReactElement {
+  const hasTwoColumns = useWidthClass() === 'expanded';
   const homeWaterway = boatReport?.report.waterways[0];
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   return (
@@ -57,7 +69,7 @@ export function ConditionsContent({ launchConditions }: ConditionsContentProps):
       </View>
     </View>
   );
-}
+});
 
 function Verdicts({ request, report }: BoatReport): ReactElement {
   return (
