@@ -5,6 +5,7 @@ import { TabBar } from './TabBar';
 import type { TabParamList } from '../routes';
 import { AccountScreen } from '../screens/AccountScreen';
 import { BoatsScreen } from '../screens/BoatsScreen';
+import { MapScreen } from '../screens/MapScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -13,6 +14,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tab.Screen name="Map" getComponent={() => MapScreen} />
       <Tab.Screen name="Boats" getComponent={() => BoatsScreen} />
       <Tab.Screen name="Account" getComponent={() => AccountScreen} />
     </Tab.Navigator>

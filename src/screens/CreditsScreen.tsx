@@ -16,6 +16,9 @@ const SOURCE_URLS = {
   coops: 'https://tidesandcurrents.noaa.gov',
   nws: 'https://www.weather.gov/marine',
   openStreetMap: 'https://www.openstreetmap.org/copyright',
+  gshhg: 'https://www.gnu.org/licenses/lgpl-3.0.html',
+  geoNames: 'https://www.geonames.org',
+  mapLibre: 'https://maplibre.org',
   inter: 'https://rsms.me/inter',
   icons: 'https://pictogrammers.com/library/mdi',
 };
@@ -46,6 +49,9 @@ export function CreditsScreen(): ReactElement {
       )}
       <MenuCard>
         <SourceLink source="openStreetMap" />
+        <SourceLink source="gshhg" />
+        <SourceLink source="geoNames" />
+        <SourceLink source="mapLibre" />
       </MenuCard>
 
       <SectionHeading title={translate('account.credits.design')} />

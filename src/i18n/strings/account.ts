@@ -40,7 +40,7 @@ export const account = {
     },
     location: {
       title: 'Your location',
-      body: "If you allow it, we use it to center the map and list the nearest launches, and only while the app is open. It isn't saved to your account or written to our logs.",
+      body: 'If you allow it, we use it to center the map and list the nearest launches, and only while the app is open. The app never sends it to us.',
     },
     providers: {
       title: 'Who else sees it',
@@ -63,6 +63,12 @@ export const account = {
     nws: { title: 'National Weather Service', body: 'Forecasts and warnings. Public domain.' },
     places: 'Launches and map',
     openStreetMap: { title: '© OpenStreetMap contributors', body: 'Open Database License.' },
+    gshhg: {
+      title: 'GSHHG, by Wessel and Smith',
+      body: 'Shorelines, rivers and borders, simplified and smoothed. GNU LGPL 3.0 or later.',
+    },
+    geoNames: { title: 'GeoNames', body: 'Town names. Creative Commons Attribution 4.0.' },
+    mapLibre: { title: 'MapLibre', body: 'Draws the map. BSD licenses.' },
     design: 'Type and icons',
     inter: { title: 'Inter', body: 'The Inter Project Authors. SIL Open Font License 1.1.' },
     icons: { title: 'Material Design Icons', body: 'Pictogrammers. Apache License 2.0.' },
