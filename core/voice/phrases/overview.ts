@@ -132,6 +132,15 @@ export const OVERVIEW_PHRASES: Phrasebook<OverviewTraits> = {
     { variants: ['rough'] },
   ],
   alternative: [
+    // Every route from this launch starts on the home waterway, so a No-go there closes them all.
+    {
+      when: { homeVerdict: 'nogo', alternativeVerdict: 'go' },
+      variants: [', so launch on {alternativeWaterway} instead'],
+    },
+    {
+      when: { homeVerdict: 'nogo', alternativeVerdict: 'caution' },
+      variants: [', but with care you could launch on {alternativeWaterway} instead'],
+    },
     {
       when: { alternativeVerdict: 'go' },
       variants: [', so try {alternativeWaterway} instead'],

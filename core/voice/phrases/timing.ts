@@ -114,8 +114,8 @@ export const TIMING_PHRASES: Phrasebook<TimingTraits> = {
   daylightNote: [
     { when: { homeChange: ['now', 'soon', 'later'] }, variants: [''] },
     { when: { homeVerdict: ['nogo', 'unknown'] }, variants: [''] },
-    { when: { daylight: 'ending' }, variants: ["there's under an hour of daylight left;"] },
-    { when: { daylight: 'over' }, variants: ['the sun is down;'] },
+    { when: { daylight: 'ending' }, variants: ["there's under an hour of daylight left, and"] },
+    { when: { daylight: 'over' }, variants: ['the sun is down, and'] },
     { variants: [''] },
   ],
 

@@ -76,13 +76,15 @@ test.each([
 });
 
 test('suggests a calmer waterway', () => {
-  expect(buildSummary({ launch: OCEAN_FIRST, weather: { waveFt: 3 } })).toContain('try the river');
+  expect(buildSummary({ launch: OCEAN_FIRST, weather: { waveFt: 3 } })).toContain(
+    'launch on the river instead',
+  );
 });
 
 test('does not suggest a waterway that worsens within the hour', () => {
   expect(
     buildSummary({ launch: OCEAN_FIRST, weather: { waveFt: 3 }, changes: { 8: GALE } }),
-  ).not.toContain('try the river');
+  ).not.toContain('the river instead');
 });
 
 test('names another boat that could go', () => {
