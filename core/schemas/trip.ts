@@ -43,4 +43,8 @@ export const tripSchema = z.object({
 });
 export type Trip = z.infer<typeof tripSchema>;
 
-export const latestTripSchema = z.object({ trip: tripSchema.nullable() });
+export const latestTripSchema = z.object({
+  trip: tripSchema.nullable(),
+  /** Lets the app detect an overdue check without trusting the device clock. */
+  serverTime: instantSchema,
+});

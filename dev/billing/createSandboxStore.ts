@@ -8,12 +8,18 @@ import type { Plan, Receipt } from '../../src/services/billing';
 
 const PERIOD_MS: Record<Plan['period'], number> = { monthly: 30 * DAY_MS, annual: 365 * DAY_MS };
 
+export interface SandboxStoreState {
+  activePurchaseCount: number;
+  hasOutage: boolean;
+}
+
 /** A fake app store. Only the receipts that this instance issued are valid. */
 export interface SandboxStore extends ReceiptVerifier {
   createPurchase: (period: Plan['period']) => Receipt;
   renewPurchase: (receipt: Receipt, period: Plan['period']) => void;
   expireAllPurchases: () => void;
   setOutage: (isDown: boolean) => void;
+  getState: () => SandboxStoreState;
 }
 
 export function createSandboxStore(clock: Clock): SandboxStore {
@@ -37,6 +43,11 @@ export function createSandboxStore(clock: Clock): SandboxStore {
     },
     setOutage(isDown) {
       hasOutage = isDown;
+    },
+    getState() {
+      const purchases = [...purchasesByReceipt.values()];
+      const activePurchases = purchases.filter(({ expiresAt }) => expiresAt > clock.now());
+      return { activePurchaseCount: activePurchases.length, hasOutage };
     },
     verifyReceipt: (receipt) =>
       hasOutage

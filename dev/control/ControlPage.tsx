@@ -5,6 +5,8 @@ import type { ControlClient } from './controlClient';
 import { MailSection } from './MailSection';
 import { OutageSection } from './OutageSection';
 import { ScenarioSection } from './ScenarioSection';
+import { StoreSection } from './StoreSection';
+import { TripSection } from './TripSection';
 import { useControlState } from './useControlState';
 import { LoadingState } from '../../src/ui/LoadingState';
 import { Notice } from '../../src/ui/Notice';
@@ -38,6 +40,8 @@ export function ControlPage({ client, onClose }: ControlPageProps): ReactElement
           <OutageSection faults={state.sample.faults} runCommand={runCommand} />
         </>
       )}
+      {state && <TripSection pushes={state.pushes} runCommand={runCommand} />}
+      {state && <StoreSection {...state.store} runCommand={runCommand} />}
     </Screen>
   );
 }

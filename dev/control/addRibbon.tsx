@@ -5,9 +5,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { ControlClient } from './controlClient';
 import { ControlPage } from './ControlPage';
 import { Ribbon } from './Ribbon';
+import { refreshAccount } from '../../src/store/accountStore';
 import { refreshConditions, useRefreshStore } from '../../src/store/conditionsStore';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
+import { refreshTrip, selectHasActiveTrip, useTripStore } from '../../src/store/tripStore';
 import { ThemeProvider } from '../../src/theme/ThemeContext';
+import { SystemPrompt } from '../device/SystemPrompt';
 
 /** Returns a root component that shows `App` under the ribbon that opens the control page. */
 export function addRibbon(App: ComponentType, client: ControlClient): ComponentType {
@@ -17,9 +20,11 @@ export function addRibbon(App: ComponentType, client: ControlClient): ComponentT
 
     function closeControlPage(): void {
       setIsControlPageOpen(false);
-      for (const launchId of useRefreshStore.getState().refreshes.keys()) {
-        void refreshConditions(launchId);
+      for (const { launchId, scope } of useRefreshStore.getState().refreshes.values()) {
+        void refreshConditions(launchId, scope);
       }
+      void refreshAccount();
+      if (selectHasActiveTrip(useTripStore.getState())) void refreshTrip();
     }
 
     return (
@@ -27,6 +32,7 @@ export function addRibbon(App: ComponentType, client: ControlClient): ComponentT
         <ThemeProvider appearance={appearance}>
           <Ribbon onPress={() => setIsControlPageOpen(true)} />
           <App />
+          <SystemPrompt />
           <Modal
             visible={isControlPageOpen}
             animationType="slide"

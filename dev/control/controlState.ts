@@ -1,7 +1,9 @@
 import type { Instant } from '../../core/schemas/primitives';
+import type { SandboxStoreState } from '../billing/createSandboxStore';
 import type { MailMessage } from '../mail/startMailInbox';
 import type { Fault, Provider } from '../noaa/providers';
 import type { ScenarioName } from '../noaa/scenarios';
+import type { SentPush } from '../push/createPushRecorder';
 
 export interface SampleState {
   scenarioName: ScenarioName;
@@ -15,4 +17,7 @@ export interface ControlState {
   sample: SampleState | null;
   /** Oldest first. */
   messages: readonly MailMessage[];
+  /** Oldest first. */
+  pushes: readonly SentPush[];
+  store: SandboxStoreState;
 }

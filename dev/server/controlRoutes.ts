@@ -4,6 +4,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import * as z from 'zod';
 
 import type { Fakes } from './startFakes';
+import { registerSubscriberControlRoutes } from './subscriberControlRoutes';
 import type { Server } from '../../server/createServer';
 import type { ControlState } from '../control/controlState';
 import type { DrivableClock } from '../drivableClock';
@@ -26,7 +27,7 @@ const faultSchema = {
 
 /** A separate app from the API, so that it can listen on loopback while the API serves phones. */
 export function createControlApp(
-  { server, clock, mail, noaa }: ControlTargets,
+  { server, clock, mail, noaa, store, push }: ControlTargets,
   isLive: boolean,
 ): FastifyInstance {
   const app = fastify().withTypeProvider<ZodTypeProvider>();
@@ -37,6 +38,8 @@ export function createControlApp(
     now: clock.now(),
     sample: isLive ? null : { scenarioName: noaa.getScenarioName(), faults: noaa.faults },
     messages: mail.messages,
+    pushes: push.messages,
+    store: store.getState(),
   }));
 
   app.post('/scenario', { schema: scenarioSchema }, async ({ body }) => {
@@ -54,5 +57,6 @@ export function createControlApp(
     await server.context.conditions.clearCache();
   });
 
+  registerSubscriberControlRoutes(app, server.context, { store, push });
   return app;
 }

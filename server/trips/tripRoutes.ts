@@ -21,6 +21,7 @@ export function registerTripRoutes(app: App, context: ServerContext): void {
     { schema: { response: { 200: latestTripSchema } } },
     async (request) => ({
       trip: await getLatestTrip(context, requireCaller(request).user.id),
+      serverTime: context.clock.now(),
     }),
   );
 

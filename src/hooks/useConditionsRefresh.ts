@@ -4,8 +4,10 @@ import { useCallback, useEffect } from 'react';
 import { useIsOffline } from './useIsOffline';
 import { useResumeOrReconnect } from './useResumeOrReconnect';
 import type { ApiError } from '../services/api/ApiError';
+import type { ConditionsScope } from '../services/api/conditionsApi';
 import { useClockStore } from '../store/clockStore';
 import {
+  getRefreshKey,
   isRefreshDue,
   refreshConditions,
   type RefreshResult,
@@ -20,15 +22,17 @@ export interface ConditionsRefresh {
 }
 
 /** Refreshes a launch's conditions while the calling screen is focused. */
-export function useConditionsRefresh(launchId: string): ConditionsRefresh {
+export function useConditionsRefresh(launchId: string, scope: ConditionsScope): ConditionsRefresh {
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const lastRefresh = useRefreshStore((state) => state.refreshes.get(launchId));
+  const lastRefresh = useRefreshStore((state) =>
+    state.refreshes.get(getRefreshKey(launchId, scope)),
+  );
   const isDue = useClockStore((clock) => isRefreshDue(lastRefresh, clock));
 
   const refreshIfFocused = useCallback(() => {
-    if (isFocused) void refreshConditions(launchId);
-  }, [isFocused, launchId]);
+    if (isFocused) void refreshConditions(launchId, scope);
+  }, [isFocused, launchId, scope]);
 
   // NetInfo can be wrong, so going offline sends a request, whose failure marks the data stale.
   useEffect(refreshIfFocused, [refreshIfFocused, isOffline]);
@@ -40,6 +44,6 @@ export function useConditionsRefresh(launchId: string): ConditionsRefresh {
   return {
     error: lastRefresh?.error ?? null,
     isRefreshing: Boolean(lastRefresh?.pendingRequest),
-    refresh: () => refreshConditions(launchId),
+    refresh: () => refreshConditions(launchId, scope),
   };
 }

@@ -7,6 +7,7 @@ import type { ReportRequest, TodayReport } from '../../core/report/types';
 import type { Conditions } from '../../core/schemas/conditions';
 import type { Instant } from '../../core/schemas/primitives';
 import { isStale } from '../../core/verdict/age';
+import type { ConditionsScope } from '../services/api/conditionsApi';
 import { selectActiveBoat, useAccountStore } from '../store/accountStore';
 import { getElapsedMs, useClockStore } from '../store/clockStore';
 import { useConditionsStore } from '../store/conditionsStore';
@@ -34,16 +35,23 @@ export interface LaunchConditions extends ConditionsRefresh {
   boatReport: BoatReport | null;
 }
 
-export function useLaunchConditions(launchId: string): LaunchConditions {
-  const conditionsRefresh = useConditionsRefresh(launchId);
-  const snapshot = useSnapshot(launchId, conditionsRefresh.error !== null);
+export function useLaunchConditions(
+  launchId: string,
+  scope: ConditionsScope = 'status',
+): LaunchConditions {
+  const conditionsRefresh = useConditionsRefresh(launchId, scope);
+  const snapshot = useSnapshot(launchId, scope, conditionsRefresh.error !== null);
   return { ...conditionsRefresh, snapshot, boatReport: useBoatReport(snapshot) };
 }
 
-function useSnapshot(launchId: string, hasRefreshFailed: boolean): ConditionsSnapshot | null {
+function useSnapshot(
+  launchId: string,
+  scope: ConditionsScope,
+  hasRefreshFailed: boolean,
+): ConditionsSnapshot | null {
   const uses24HourClock = use24HourClock();
   const entry = useConditionsStore(({ entries }) =>
-    entries.find(({ conditions }) => conditions.launch.id === launchId),
+    entries.find((cached) => cached.scope === scope && cached.conditions.launch.id === launchId),
   );
   const elapsedMs = useClockStore((clock) =>
     entry ? getElapsedMs(entry.requestedAt, clock) : null,

@@ -11,6 +11,7 @@ import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { LaunchDetailScreen } from '../screens/LaunchDetailScreen';
 import { LaunchSearchScreen } from '../screens/LaunchSearchScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RequestEmailLinkScreen } from '../screens/RequestEmailLinkScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Group>
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
           <Stack.Screen name="LaunchDetail" getComponent={() => LaunchDetailScreen} />
+          <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
         </Stack.Group>
       )}
       {flow === 'main' && token !== null && (

@@ -5,13 +5,12 @@ import type { Favorite } from '../../core/schemas/account';
 import { BoatPicker } from '../features/conditions/BoatPicker';
 import { ConditionsContent } from '../features/conditions/ConditionsContent';
 import { ConditionsLayout } from '../features/conditions/ConditionsLayout';
+import { LaunchShortcuts } from '../features/today/LaunchShortcuts';
 import { TodayHeader } from '../features/today/TodayHeader';
 import { useLaunchConditions } from '../hooks/useLaunchConditions';
 import { translate } from '../i18n/translate';
 import { selectActiveFavorite, useAccountStore } from '../store/accountStore';
 import { EmptyState } from '../ui/EmptyState';
-import { MenuCard } from '../ui/MenuCard';
-import { MenuRow } from '../ui/MenuRow';
 import { Screen } from '../ui/Screen';
 
 export function TodayScreen(): ReactElement {
@@ -20,9 +19,7 @@ export function TodayScreen(): ReactElement {
 }
 
 function ActiveLaunch({ favorite }: { favorite: Favorite }): ReactElement {
-  const navigation = useNavigation();
-  const { launchId } = favorite;
-  const launchConditions = useLaunchConditions(launchId);
+  const launchConditions = useLaunchConditions(favorite.launchId);
   return (
     <ConditionsLayout
       launchConditions={launchConditions}
@@ -34,18 +31,7 @@ function ActiveLaunch({ favorite }: { favorite: Favorite }): ReactElement {
       }
       testID="today.screen"
     >
-      <ConditionsContent launchConditions={launchConditions} />
-      {launchConditions.snapshot && (
-        <MenuCard>
-          <MenuRow
-            title={translate('today.launchPage.title')}
-            subtitle={translate('today.launchPage.subtitle')}
-            icon="calendar-week"
-            onPress={() => navigation.navigate('LaunchDetail', { launchId })}
-            testID="today.launchPage"
-          />
-        </MenuCard>
-      )}
+      <ConditionsContent launchConditions={launchConditions} ActionsComponent={LaunchShortcuts} />
     </ConditionsLayout>
   );
 }

@@ -7,9 +7,12 @@ import { CrashBoundary } from './CrashBoundary';
 import { FailureScreen } from './FailureScreen';
 import { SystemBars } from './SystemBars';
 import { useStartup } from './useStartup';
+import { TripAlertHost } from '../features/trip/TripAlertHost';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
 import { useCatalogSync } from '../hooks/useCatalogSync';
 import { useClockUpdates } from '../hooks/useClockUpdates';
+import { useEntitlementSync } from '../hooks/useEntitlementSync';
+import { useTripSync } from '../hooks/useTripSync';
 import { NavigationProvider } from '../navigation/NavigationProvider';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { usePreferencesStore } from '../store/preferencesStore';
@@ -40,11 +43,14 @@ function AppContent(): ReactElement {
   useAccountRefresh();
   useClockUpdates();
   useCatalogSync();
+  useEntitlementSync();
+  useTripSync();
   return (
     <NavigationProvider>
       <SheetProvider>
         <RootNavigator />
       </SheetProvider>
+      <TripAlertHost />
       <ConfirmationHost />
       <ToastHost />
     </NavigationProvider>

@@ -5,7 +5,11 @@ import { useAccountStore } from '../store/accountStore';
 import { updateClock, useClockStore } from '../store/clockStore';
 import { useConditionsStore } from '../store/conditionsStore';
 import { usePreferencesStore } from '../store/preferencesStore';
+import { usePushStore } from '../store/pushStore';
+import { useRouteStore } from '../store/routeStore';
 import { clearOrphanedUserData, useSessionStore } from '../store/sessionStore';
+import { useTripAlertStore } from '../store/tripAlertStore';
+import { useTripStore } from '../store/tripStore';
 import { FONT_ASSETS } from '../theme/typography';
 import { ICON_FONT_ASSETS } from '../ui/Icon';
 
@@ -14,7 +18,11 @@ const PERSISTED_STORES = [
   useClockStore,
   useConditionsStore,
   usePreferencesStore,
+  usePushStore,
+  useRouteStore,
   useSessionStore,
+  useTripAlertStore,
+  useTripStore,
 ];
 
 const STORAGE_TIMEOUT_MS = 5000;

@@ -50,6 +50,10 @@ export function selectActiveFavorite(state: AccountState): Favorite | undefined 
   );
 }
 
+export function selectIsSubscriber({ user }: AccountState): boolean {
+  return user?.isPro ?? false;
+}
+
 function applyWrite(update: (state: AccountState) => Partial<AccountState>): void {
   writeCount += 1;
   useAccountStore.setState(update);
@@ -58,6 +62,11 @@ function applyWrite(update: (state: AccountState) => Partial<AccountState>): voi
 /** Stores the account that the server returned for a write. */
 export function setAccount(account: Account): void {
   applyWrite(() => account);
+}
+
+/** Applies a lapse that the server reported by refusing a subscriber's request. */
+export function clearSubscription(): void {
+  applyWrite(({ user }) => ({ user: user && { ...user, isPro: false } }));
 }
 
 /** Never rejects: on failure the cached account stays in use. Does nothing when signed out. */

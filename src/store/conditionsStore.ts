@@ -7,7 +7,12 @@ import { createPersistedStore } from './createPersistedStore';
 import { registerUserStore } from './userData';
 import { MINUTE_MS, SECOND_MS } from '../../core/time/durations';
 import { ApiError, toApiError } from '../services/api/ApiError';
-import { completeConditionsSchema, fetchConditions } from '../services/api/conditionsApi';
+import {
+  completeConditionsSchema,
+  type ConditionsScope,
+  conditionsScopeSchema,
+  fetchConditions,
+} from '../services/api/conditionsApi';
 
 const MAX_CACHED_LAUNCH_COUNT = 8;
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -15,6 +20,7 @@ const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 const cacheEntrySchema = z.object({
   conditions: completeConditionsSchema,
+  scope: conditionsScopeSchema,
   /** Taken before the request, so that a delayed response never appears newer than it is. */
   requestedAt: clockReadingSchema,
 });
@@ -32,69 +38,85 @@ registerUserStore(useConditionsStore);
 /** Resolves to the request's error, or to null on success. Never rejects. */
 export type RefreshResult = Promise<ApiError | null>;
 
-interface Refresh {
+interface RefreshRequest {
+  launchId: string;
+  scope: ConditionsScope;
   requestedAt: ClockReading;
+}
+
+interface Refresh extends RefreshRequest {
   pendingRequest: RefreshResult | null;
   /** The outcome of the last completed request. */
   error: ApiError | null;
 }
 
-/** The latest refresh of each launch, by launch id. */
+/** The latest refresh of each launch and scope, by `getRefreshKey`. */
 export const useRefreshStore = create<{ refreshes: ReadonlyMap<string, Refresh> }>(() => ({
   refreshes: new Map(),
 }));
 registerUserStore(useRefreshStore);
 
-function getRefresh(launchId: string): Refresh | undefined {
-  return useRefreshStore.getState().refreshes.get(launchId);
+export function getRefreshKey(launchId: string, scope: ConditionsScope): string {
+  return `${launchId}/${scope}`;
 }
 
-function setRefresh(launchId: string, refresh: Refresh): void {
+function getRefresh(launchId: string, scope: ConditionsScope): Refresh | undefined {
+  return useRefreshStore.getState().refreshes.get(getRefreshKey(launchId, scope));
+}
+
+function setRefresh(refresh: Refresh): void {
   useRefreshStore.setState(({ refreshes }) => ({
-    refreshes: new Map(refreshes).set(launchId, refresh),
+    refreshes: new Map(refreshes).set(getRefreshKey(refresh.launchId, refresh.scope), refresh),
   }));
 }
 
-function isFavorite({ conditions }: CacheEntry): boolean {
+function isFavoriteStatus({ conditions, scope }: CacheEntry): boolean {
   const { favorites } = useAccountStore.getState();
-  return favorites.some(({ launchId }) => launchId === conditions.launch.id);
+  return scope === 'status' && favorites.some(({ launchId }) => launchId === conditions.launch.id);
 }
 
-/** When the cache is full, evicts the oldest launch that is not a favorite, else the oldest. */
+/** When the cache is full, evicts the oldest entry that is not a favorite's status, else the oldest. */
 function addCacheEntry(newEntry: CacheEntry): void {
   const otherEntries = useConditionsStore
     .getState()
-    .entries.filter(({ conditions }) => conditions.launch.id !== newEntry.conditions.launch.id);
+    .entries.filter(
+      ({ conditions, scope }) =>
+        scope !== newEntry.scope || conditions.launch.id !== newEntry.conditions.launch.id,
+    );
   const evictedEntry =
     otherEntries.length < MAX_CACHED_LAUNCH_COUNT
       ? undefined
-      : (otherEntries.findLast((entry) => !isFavorite(entry)) ?? otherEntries.at(-1));
+      : (otherEntries.findLast((entry) => !isFavoriteStatus(entry)) ?? otherEntries.at(-1));
   useConditionsStore.setState({
     entries: [newEntry, ...otherEntries.filter((entry) => entry !== evictedEntry)],
   });
 }
 
-async function loadConditions(launchId: string, requestedAt: ClockReading): RefreshResult {
-  const response = await fetchConditions(launchId).catch(toApiError);
-  const wasCleared = getRefresh(launchId)?.requestedAt !== requestedAt;
+async function loadConditions(request: RefreshRequest): RefreshResult {
+  const { launchId, scope, requestedAt } = request;
+  const response = await fetchConditions(launchId, scope).catch(toApiError);
+  const wasCleared = getRefresh(launchId, scope)?.requestedAt !== requestedAt;
   // The user signed out during the request.
   if (wasCleared) return null;
 
   const hasFailed = response instanceof ApiError;
-  if (!hasFailed) addCacheEntry({ conditions: response, requestedAt });
+  if (!hasFailed) addCacheEntry({ conditions: response, scope, requestedAt });
   const error = hasFailed ? response : null;
-  setRefresh(launchId, { requestedAt, pendingRequest: null, error });
+  setRefresh({ ...request, pendingRequest: null, error });
   return error;
 }
 
-/** Concurrent calls for one launch share a request. */
-export function refreshConditions(launchId: string): RefreshResult {
-  const previous = getRefresh(launchId);
+/** Concurrent calls for one launch and scope share a request. */
+export function refreshConditions(
+  launchId: string,
+  scope: ConditionsScope = 'status',
+): RefreshResult {
+  const previous = getRefresh(launchId, scope);
   if (previous?.pendingRequest) return previous.pendingRequest;
 
-  const requestedAt = updateClock();
-  const pendingRequest = loadConditions(launchId, requestedAt);
-  setRefresh(launchId, { requestedAt, pendingRequest, error: previous?.error ?? null });
+  const request = { launchId, scope, requestedAt: updateClock() };
+  const pendingRequest = loadConditions(request);
+  setRefresh({ ...request, pendingRequest, error: previous?.error ?? null });
   return pendingRequest;
 }
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { setAccount, useAccountStore } from './accountStore';
+import { clearSubscription, setAccount, useAccountStore } from './accountStore';
 import { resolveConfirmation } from './confirmationStore';
 import { createPersistedStore } from './createPersistedStore';
 import { clearUserData, registerUserStore } from './userData';
@@ -45,7 +45,8 @@ registerUserStore(useSessionStore);
 
 useSessionStore.subscribe(({ token }, previousState) => {
   if (token === previousState.token) return;
-  setApiSession(token === null ? null : { token, onUnauthorized: expireSession });
+  const handlers = { onUnauthorized: expireSession, onSubscriptionRequired: clearSubscription };
+  setApiSession(token === null ? null : { token, ...handlers });
 });
 
 export function selectIsSignedIn({ token }: SessionState): boolean {

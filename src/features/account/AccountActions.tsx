@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { translate } from '../../i18n/translate';
 import { requestConfirmation } from '../../store/confirmationStore';
 import { signOut } from '../../store/sessionStore';
+import { selectHasActiveTrip, useTripStore } from '../../store/tripStore';
 import { MenuCard } from '../../ui/MenuCard';
 import { MenuRow } from '../../ui/MenuRow';
 
@@ -30,9 +31,11 @@ export function AccountActions(): ReactElement {
 }
 
 async function confirmAndSignOut(): Promise<void> {
+  const message = translate('account.signOut.message');
+  const hasActiveTrip = selectHasActiveTrip(useTripStore.getState());
   const isConfirmed = await requestConfirmation({
     title: translate('account.signOut.title'),
-    message: translate('account.signOut.message'),
+    message: hasActiveTrip ? `${translate('trip.signOutWarning')} ${message}` : message,
     confirmLabel: translate('account.signOut.action'),
   });
   if (isConfirmed) signOut();

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { MenuRow } from '../../ui/MenuRow';
 import { Text } from '../../ui/Text';
 
 export function ProfileCard({ user }: { user: User }): ReactElement {
+  const navigation = useNavigation();
   return (
     <MenuCard>
       <View style={styles.identity}>
@@ -24,6 +26,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
         icon="star-circle"
         title={translate('account.plan.title')}
         value={translate(user.isPro ? 'account.plan.subscriber' : 'account.plan.free')}
+        onPress={user.isPro ? undefined : () => navigation.navigate('Paywall')}
         testID="account.plan"
       />
       <MenuRow

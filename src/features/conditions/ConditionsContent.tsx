@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BestWindow } from './BestWindow';
@@ -25,29 +25,46 @@ import { SectionHeading } from '../../ui/SectionHeading';
 
 interface ConditionsContentProps {
   launchConditions: LaunchConditions;
+  /** Rendered below the headline. */
+  ActionsComponent: ComponentType<BoatReport>;
 }
 
 /** A launch's verdicts, best window, tide and warnings, as Today and Launch Detail show them. */
-export function ConditionsContent({ launchConditions }: ConditionsContentProps): ReactElement {
+export function ConditionsContent({
+  launchConditions,
+  ActionsComponent,
+}: ConditionsContentProps): ReactElement {
   const { snapshot, boatReport, error } = launchConditions;
   if (error?.code === 'launch_not_found') return <UnlistedLaunch />;
-  if (!snapshot) return <MissingConditions launchConditions={launchConditions} />;
-  return <Sections snapshot={snapshot} boatReport={boatReport} />;
+  if (!snapshot) return <MissingConditions {...launchConditions} />;
+  return (
+    <Sections snapshot={snapshot} boatReport={boatReport} ActionsComponent={ActionsComponent} />
+  );
 }
 
-interface SectionsProps {
+type ActionsProps = Pick<ConditionsContentProps, 'ActionsComponent'>;
+
+interface SectionsProps extends ActionsProps {
   snapshot: ConditionsSnapshot;
   boatReport: BoatReport | null;
 }
 
-const Sections = memo(function Sections({ snapshot, boatReport }: SectionsProps): ReactElement {
+const Sections = memo(function Sections({
+  snapshot,
+  boatReport,
+  ActionsComponent,
+}: SectionsProps): ReactElement {
   const hasTwoColumns = useWidthClass() === 'expanded';
   const homeWaterway = boatReport?.report.waterways[0];
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   return (
     <View style={hasTwoColumns ? styles.columns : styles.stack}>
       <View style={columnStyle}>
-        {boatReport ? <Verdicts {...boatReport} /> : <VerdictPrompt />}
+        {boatReport ? (
+          <Verdicts {...boatReport} ActionsComponent={ActionsComponent} />
+        ) : (
+          <VerdictPrompt />
+        )}
       </View>
       <View style={columnStyle}>
         {homeWaterway && (
@@ -71,20 +88,24 @@ const Sections = memo(function Sections({ snapshot, boatReport }: SectionsProps)
   );
 });
 
-function Verdicts({ request, report }: BoatReport): ReactElement {
+function Verdicts({ request, report, ActionsComponent }: BoatReport & ActionsProps): ReactElement {
   return (
     <>
       <HeadlineCard headline={report.headline} />
       {report.coldWaterAdvice !== null && (
         <Notice icon="lifebuoy" message={report.coldWaterAdvice} testID="today.coldWater" />
       )}
+      <ActionsComponent request={request} report={report} />
       <WaterwayList request={request} report={report} />
     </>
   );
 }
 
-function MissingConditions({ launchConditions }: ConditionsContentProps): ReactElement {
-  const { error, isRefreshing, refresh } = launchConditions;
+export function MissingConditions({
+  error,
+  isRefreshing,
+  refresh,
+}: LaunchConditions): ReactElement {
   if (!error)
     return <LoadingState label={translate('conditions.loading')} testID="today.loading" />;
   return (

@@ -13,5 +13,4 @@ export const today = {
     confirmMessage: "It comes off your saved launches on every device you're signed in on.",
     confirmLabel: 'Remove',
   },
-  launchPage: { title: 'More for this launch', subtitle: '7-day outlook, Route Check and camera' },
 } as const;

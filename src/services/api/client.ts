@@ -1,11 +1,12 @@
 import { type AxiosRequestConfig, type AxiosResponse, create } from 'axios';
+import type { ImageSource } from 'expo-image';
 import type * as z from 'zod';
 
 import { createClientError, toApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-type ApiSession = { token: string; onUnauthorized: () => void };
+type ApiSession = { token: string; onUnauthorized: () => void; onSubscriptionRequired: () => void };
 
 type ApiRequest = AxiosRequestConfig & {
   /** Replaces the current session's token. Null sends none. */
@@ -55,8 +56,18 @@ export async function sendRequest({
   } catch (cause) {
     const error = toApiError(cause);
     if (error.status === 401) session?.onUnauthorized();
+    if (error.code === 'subscription_required') session?.onSubscriptionRequired();
     throw error;
   }
+}
+
+/** Returns the address and credentials with which expo-image can load an image from the API. */
+export function buildImageSource(request: Pick<ApiRequest, 'url' | 'params'>): ImageSource | null {
+  if (!currentSession) return null;
+  return {
+    uri: httpClient.getUri(request),
+    headers: { Authorization: `Bearer ${currentSession.token}` },
+  };
 }
 
 /** As `sendRequest`, and decodes the response body with `schema`. */

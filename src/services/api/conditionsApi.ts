@@ -11,8 +11,15 @@ export const completeConditionsSchema = conditionsSchema.refine(({ launch, water
 /** Omits the server's verdicts: the device assesses the conditions itself as they age. */
 const responseSchema = z.object({ conditions: completeConditionsSchema });
 
-export async function fetchConditions(launchId: string): Promise<Conditions> {
-  const url = `/launches/${encodeURIComponent(launchId)}/status`;
+/** The route to read. `outlook` needs a subscription and extends the forecast to seven days. */
+export const conditionsScopeSchema = z.enum(['status', 'outlook']);
+export type ConditionsScope = z.infer<typeof conditionsScopeSchema>;
+
+export async function fetchConditions(
+  launchId: string,
+  scope: ConditionsScope,
+): Promise<Conditions> {
+  const url = `/launches/${encodeURIComponent(launchId)}/${scope}`;
   const { conditions } = await requestJson(responseSchema, { url });
   return conditions;
 }

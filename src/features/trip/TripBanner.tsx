@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeTrip } from './describeTrip';
+import { StopTripButton } from './StopTripButton';
+import { TripWarning } from './TripWarning';
+import { type TripStatus, useTripStatus } from './useTripStatus';
+import { formatClockTime } from '../../../core/time/formatTime';
+import { use24HourClock } from '../../hooks/use24HourClock';
+import { translate } from '../../i18n/translate';
+import { useConditionsStore } from '../../store/conditionsStore';
+import { dismissStoppedTrip } from '../../store/tripStore';
+import { useTheme } from '../../theme/ThemeContext';
+import { COLUMN_WIDTH, SPACING } from '../../theme/tokens';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+interface TripBannerProps {
+  /** The safe area to cover when no tab bar is below the banner. */
+  bottomInset?: number;
+}
+
+export function TripBanner(props: TripBannerProps): ReactElement | null {
+  const status = useTripStatus();
+  return status && <BannerContent status={status} {...props} />;
+}
+
+function BannerContent({
+  status,
+  bottomInset,
+}: TripBannerProps & { status: TripStatus }): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const uses24HourClock = use24HourClock();
+  const { trip, monitoring } = status;
+  const conditions = useConditionsStore(
+    ({ entries }) =>
+      entries.find((entry) => entry.conditions.launch.id === trip.launchId)?.conditions,
+  );
+  const returnTime =
+    conditions && formatClockTime(trip.endBy, { calendar: conditions.calendar, uses24HourClock });
+  const { title, detail, icon, tone } = describeTrip(status, returnTime);
+  const toneStyle = { borderColor: colors[tone], backgroundColor: colors[`${tone}Fill`] };
+
+  return (
+    <View style={[styles.banner, toneStyle, { paddingBottom: bottomInset }]} testID="trip.banner">
+      <View style={styles.column}>
+        <View style={styles.row}>
+          <Touchable
+            accessibilityHint={translate('trip.banner.hint')}
+            onPress={() =>
+              navigation.navigate('LaunchDetail', { launchId: trip.launchId, tab: 'today' })
+            }
+            style={styles.text}
+          >
+            <Text variant="label" color="muted" numberOfLines={1}>
+              {conditions
+                ? translate('trip.banner.labelWithLaunch', { launch: conditions.launch.name })
+                : translate('trip.banner.label')}
+            </Text>
+            <View style={styles.titleRow}>
+              <Icon name={icon} size={18} color={tone} />
+              <Text
+                variant="bodyStrong"
+                color={tone === 'unknown' ? 'text' : tone}
+                aria-live="polite"
+                style={styles.text}
+                testID="trip.title"
+              >
+                {title}
+              </Text>
+            </View>
+            <Text variant="caption">{detail}</Text>
+          </Touchable>
+          {monitoring === 'stopped' ? (
+            <IconButton
+              icon="close"
+              label={translate('trip.banner.dismiss')}
+              onPress={dismissStoppedTrip}
+            />
+          ) : (
+            <StopTripButton tripId={trip.id} />
+          )}
+        </View>
+        <TripWarning monitoring={monitoring} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { alignItems: 'center', borderTopWidth: 2 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH.regular, paddingHorizontal: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flex: 1 },
+});
