@@ -24,7 +24,8 @@ module.exports = {
     transform: { '\\.(mbtiles|pbf)$': '<rootDir>/test/app/support/fileUrlTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
-      // The entry that Metro resolves. Babel cannot detect the worklets in the CommonJS build.
+      // The entries that Metro resolves. Babel cannot detect the worklets in a CommonJS build.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
