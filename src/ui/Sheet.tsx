@@ -1,9 +1,10 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
-import { useCoveredScreen } from './SheetProvider';
+import { useTrackOpenSheet } from './SheetProvider';
 
 const CLOSE_DURATION_MS = 200;
 
@@ -16,13 +17,30 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const [openProps, setOpenProps] = useState<SheetProps | null>(null);
   if (isOpen && openProps !== props) setOpenProps(props);
 
-  useCoveredScreen(isOpen);
+  useTrackOpenSheet(isOpen);
+  useCloseOnNavigation(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen || !openProps) return;
     const timer = setTimeout(() => setOpenProps(null), CLOSE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isOpen, openProps]);
+
+  if (!openProps) return null;
+  return (
+    <Portal>
+      <SheetPanel {...openProps} isOpen={isOpen} closeDurationMs={CLOSE_DURATION_MS} />
+    </Portal>
+  );
+}
+
+/** Calls `onClose` on Android's back button, and when the sheet's screen loses focus. */
+function useCloseOnNavigation(isOpen: boolean, onClose: () => void): void {
+  const navigation = useContext(NavigationContext);
+
+  useEffect(() => {
+    if (isOpen) return navigation?.addListener('blur', onClose);
+  }, [isOpen, navigation, onClose]);
 
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return;
@@ -32,11 +50,4 @@ export function Sheet(props: SheetProps): ReactElement | null {
     });
     return () => subscription.remove();
   }, [isOpen, onClose]);
-
-  if (!openProps) return null;
-  return (
-    <Portal>
-      <SheetPanel {...openProps} isOpen={isOpen} closeDurationMs={CLOSE_DURATION_MS} />
-    </Portal>
-  );
 }

@@ -48,7 +48,7 @@ export function SheetPanel({
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={isOpen}
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
@@ -67,7 +67,7 @@ export function SheetPanel({
         containerStyle={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH.regular) / 2) }}
         onClose={isOpen ? onClose : undefined}
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView focusable>
           <View
             style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
             testID={testID}

@@ -16,24 +16,27 @@ const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>>>(() =
 /** Draws sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   const [openCount, setOpenCount] = useState(0);
-  const isCovered = openCount > 0;
+  const hasOpenSheet = openCount > 0;
   return (
     <SetOpenCountContext value={setOpenCount}>
-      <PortalProvider>
-        <View
-          accessibilityElementsHidden={isCovered}
-          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-          collapsable={false}
-          style={styles.content}
-        >
-          {children}
-        </View>
-      </PortalProvider>
+      {/* A modal view hides its siblings from VoiceOver, so toasts and dialogs must be outside. */}
+      <View collapsable={false} style={styles.content}>
+        <PortalProvider>
+          <View
+            accessibilityElementsHidden={hasOpenSheet}
+            importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'}
+            collapsable={false}
+            style={styles.content}
+          >
+            {children}
+          </View>
+        </PortalProvider>
+      </View>
     </SetOpenCountContext>
   );
 }
 
-export function useCoveredScreen(isSheetOpen: boolean): void {
+export function useTrackOpenSheet(isSheetOpen: boolean): void {
   const setOpenCount = useContext(SetOpenCountContext);
   useEffect(() => {
     if (!isSheetOpen) return;

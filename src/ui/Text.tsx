@@ -12,7 +12,7 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Titles stop scaling at this size so that a long word still fits a phone's width. */
-const MAX_SCALED_FONT_SIZE = 44;
+const MAX_SCALED_FONT_SIZE = 40;
 
 export function Text({
   variant = 'body',

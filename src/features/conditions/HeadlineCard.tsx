@@ -35,6 +35,6 @@ export function HeadlineCard({ headline }: { headline: Headline }): ReactElement
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.lg - 1, borderRadius: RADIUS.card, borderWidth: 2 },
-  titleRow: { flexDirection: 'row', gap: 6 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
 });

@@ -1,6 +1,5 @@
 import type { Instant } from '../../../core/schemas/primitives';
 import { getDayOffset, getUtcOffset } from '../../../core/time/calendar';
-import { MINUTE_MS } from '../../../core/time/durations';
 import {
   formatClockTime,
   formatRelativeDay,

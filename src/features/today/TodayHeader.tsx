@@ -40,7 +40,7 @@ export function TodayHeader({ favorite, launchConditions }: TodayHeaderProps): R
         <View style={styles.titleRow}>
           <Text
             variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'sheetTitle' : 'title'}
-            numberOfLines={2}
+
             style={styles.title}
           >
             {name}
