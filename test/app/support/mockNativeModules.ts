@@ -33,3 +33,7 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(() => Promise.r
 jest.mock('expo-location', () => jest.requireActual('./location').expoLocationMock);
 
 jest.mock('@maplibre/maplibre-react-native', () => jest.requireActual('./maplibre').maplibreMock);
+
+jest.mock('expo-localization', () => ({
+  useCalendars: jest.fn(() => [{ uses24hourClock: false }]),
+}));
