@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { createGunzip, gzipSync } from 'node:zlib';
 
 import { fastifyEtag } from '@fastify/etag';
 
@@ -16,10 +16,9 @@ import type { App } from '../http/app';
 const config = { access: 'public' } as const;
 
 function registerDownloadRoute(app: App, catalog: Catalog): void {
-  const plainBody = Buffer.from(JSON.stringify(catalog));
-  const gzippedBody = gzipSync(plainBody);
+  const gzippedBody = gzipSync(JSON.stringify(catalog));
   // Weak, because it is the same for every content encoding.
-  const etag = `W/"${createHash('sha256').update(plainBody).digest('base64url')}"`;
+  const etag = `W/"${createHash('sha256').update(gzippedBody).digest('base64url')}"`;
 
   app.register(async (scope) => {
     await scope.register(fastifyEtag);
@@ -29,7 +28,7 @@ function registerDownloadRoute(app: App, catalog: Catalog): void {
       { config, compress: false, schema: { response: { 200: catalogSchema } } },
       (_request, reply) =>
         sendPrecompressed(reply.headers({ etag, 'cache-control': 'no-cache' }), {
-          getPlain: () => plainBody,
+          getPlain: () => createGunzip().end(gzippedBody),
           getGzipped: () => gzippedBody,
         }),
     );

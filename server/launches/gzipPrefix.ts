@@ -8,14 +8,16 @@ export interface GzipPrefix {
   byteLength: number;
 }
 
+/** A result keeps its whole output chunk alive, and the default chunk is 16 KB. */
+const CHUNK_BYTES = 1024;
 /** Sized for a suffix of about 1 KB. The defaults allocate 256 KB for each call. */
-const SUFFIX_DEFLATE_OPTIONS = { windowBits: 10, memLevel: 2, chunkSize: 1024 };
+const SUFFIX_DEFLATE_OPTIONS = { windowBits: 10, memLevel: 2, chunkSize: CHUNK_BYTES };
 
 export function createGzipPrefix(text: string): GzipPrefix {
   return {
     text,
     // A sync flush ends on a byte boundary and leaves the stream open for more blocks.
-    compressed: gzipSync(text, { finishFlush: constants.Z_SYNC_FLUSH }),
+    compressed: gzipSync(text, { finishFlush: constants.Z_SYNC_FLUSH, chunkSize: CHUNK_BYTES }),
     checksum: crc32(text),
     byteLength: Buffer.byteLength(text),
   };

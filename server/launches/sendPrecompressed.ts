@@ -1,8 +1,10 @@
+import type { Readable } from 'node:stream';
+
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
 interface JsonBody {
-  getPlain(): string | Buffer;
+  getPlain(): string | Readable;
   getGzipped(): Buffer;
 }
 

@@ -45,7 +45,7 @@ export interface FeedCacheDependencies {
 }
 
 /** In characters of JSON. Parsed values take about three times as many bytes. */
-const MAX_MEMORY_SIZE = 16_000_000;
+const MAX_MEMORY_SIZE = 8_000_000;
 const ENTRY_OVERHEAD_SIZE = 200;
 const MAX_FAILURE_COUNT = 10_000;
 const RETRY_DELAY_MS = 30 * SECOND_MS;
