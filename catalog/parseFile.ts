@@ -26,3 +26,13 @@ export async function parseFile<Result>(
     throw new Error(`${path}: ${describeError(error)}`, { cause: error });
   }
 }
+
+/** Like `parseFile` for UTF-8 text. Removes a byte order mark, and rejects any other encoding. */
+export function parseTextFile<Result>(
+  path: string,
+  parse: (text: string) => Result,
+): Promise<Result> {
+  return parseFile(path, (content) =>
+    parse(new TextDecoder('utf-8', { fatal: true }).decode(content)),
+  );
+}

@@ -1,5 +1,6 @@
-import { nearest, type Station, stationsById } from '@neaps/tide-database';
+import { type Station, stationsById } from '@neaps/tide-database';
 
+import { createPointIndex } from './national/geography/pointIndex';
 import { requireDefined } from '../core/requireDefined';
 import type { Waterway } from '../core/schemas/launch';
 import type { Coordinates } from '../core/schemas/primitives';
@@ -17,18 +18,28 @@ function hasNoaaPredictions(station: Station): boolean {
   );
 }
 
+// Reads stationsById, because the package's quality filter also hides stations with predictions.
+const tideStations = [...stationsById.values()].filter(hasNoaaPredictions).map((station) => ({
+  id: station.id.slice(NOAA_ID_PREFIX.length),
+  name: [station.name, station.context_derived ? '' : station.context].filter(Boolean).join(', '),
+  lat: station.latitude,
+  lon: station.longitude,
+}));
+const tideStationIndex = createPointIndex(tideStations);
+
 /** Whether CO-OPS publishes high and low tide predictions for `stationId`. */
 export function isTideStationId(stationId: string): boolean {
-  const station = stationsById.get(NOAA_ID_PREFIX + stationId);
-  return station !== undefined && hasNoaaPredictions(station);
+  return tideStations.some(({ id }) => id === stationId);
+}
+
+/** Returns names like "Sunnybank, Little Wicomico River", nearest first. */
+export function listTideStationNames(position: Coordinates, radiusKm: number): string[] {
+  return tideStationIndex.findWithin(position, radiusKm).map(({ name }) => name);
 }
 
 /** Returns the id of the nearest CO-OPS prediction station, or null on the Great Lakes. */
 export function findTideStationId(position: Coordinates, homeWaterway: Waterway): string | null {
   if (homeWaterway.marineZones.some((zone) => GREAT_LAKES_ZONE_PATTERN.test(zone))) return null;
-
-  // includeAll: the package's quality filter also hides stations that CO-OPS does predict for.
-  const match = nearest({ ...position, includeAll: true, filter: hasNoaaPredictions });
-  const [station] = requireDefined(match, `tide station near ${position.lat}, ${position.lon}`);
-  return station.id.slice(NOAA_ID_PREFIX.length);
+  const station = tideStationIndex.findNearest(position, () => true);
+  return requireDefined(station, `tide station near ${position.lat}, ${position.lon}`).id;
 }

@@ -14,7 +14,7 @@ import {
 const ZIP_CENTROIDS_PATH = join(__dirname, '../assets/catalog/zipCentroids.json');
 
 /** The package also lists Canadian codes, and puts most military codes at 0° N, 0° E. */
-function hasUsCentroid({ country, latitude, longitude }: ZipCode): boolean {
+export function hasUsCentroid({ country, latitude, longitude }: ZipCode): boolean {
   return country === 'US' && Boolean(latitude) && Boolean(longitude);
 }
 

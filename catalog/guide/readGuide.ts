@@ -4,7 +4,7 @@ import { basename, extname, join } from 'node:path';
 import { parse as parseYaml } from 'yaml';
 
 import type { Station } from '../../core/schemas/launch';
-import { parseFile } from '../parseFile';
+import { parseTextFile } from '../parseFile';
 import { type Area, resolveArea } from './resolveArea';
 import { areaFileSchema, stationsFileSchema } from './schemas';
 
@@ -17,16 +17,16 @@ export interface Guide {
 }
 
 function readArea(path: string, knownStationIds: ReadonlySet<string>): Promise<Area> {
-  return parseFile(path, (content) => {
-    const file = areaFileSchema.parse(parseYaml(content.toString()));
+  return parseTextFile(path, (text) => {
+    const file = areaFileSchema.parse(parseYaml(text));
     return resolveArea({ ...file, id: basename(path, '.yaml'), knownStationIds });
   });
 }
 
 /** Reads and validates the harbor guide. An error names the file and the field at fault. */
 export async function readGuide(directory = GUIDE_DIRECTORY): Promise<Guide> {
-  const stations = await parseFile(join(directory, STATIONS_FILE_NAME), (content) =>
-    stationsFileSchema.parse(parseYaml(content.toString())),
+  const stations = await parseTextFile(join(directory, STATIONS_FILE_NAME), (text) =>
+    stationsFileSchema.parse(parseYaml(text)),
   );
   const stationIds = new Set(stations.map((station) => station.id));
   const areaPaths = (await readdir(directory, { recursive: true }))

@@ -1,22 +1,20 @@
 import * as z from 'zod';
 
 import { findSourceFile } from './findSourceFile';
-import { geometryCenterSchema, readFeatures } from './geoJson';
+import { geometryCenterSchema, propertyTextSchema, readFeatures } from './geoJson';
 
 const fwcRampSchema = z
   .object({
     geometry: geometryCenterSchema,
     properties: z.object({
-      RampID: z.string(),
-      RampName: z.string(),
-      RampType: z.string().nullable(),
-      AccessType: z.string().nullable(),
-      Status: z.string().nullable(),
-      City: z.string().nullable(),
-      ZipCode: z.string().nullable(),
-      WaterBodyName: z.string().nullable(),
-      WaterType: z.string().nullable(),
-      HydrologicalType: z.string().nullable(),
+      RampName: propertyTextSchema,
+      RampType: propertyTextSchema,
+      AccessType: propertyTextSchema,
+      Status: propertyTextSchema,
+      ZipCode: propertyTextSchema,
+      WaterBodyName: propertyTextSchema,
+      WaterType: propertyTextSchema,
+      HydrologicalType: propertyTextSchema,
     }),
   })
   .transform(({ geometry, properties }) => ({ ...geometry, properties }));
@@ -25,7 +23,7 @@ export type FwcRamp = z.infer<typeof fwcRampSchema>;
 /** Reads the Florida Fish and Wildlife Conservation Commission's ramp inventory in `directory`. */
 export async function readFwcRamps(directory: string): Promise<FwcRamp[]> {
   return readFeatures(
-    await findSourceFile(directory, /^fwc-boat-ramps.*\.geojson$/),
+    await findSourceFile(directory, /^fwc-boat-ramps.*\.geojson$/i),
     fwcRampSchema,
   );
 }

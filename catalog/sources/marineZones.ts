@@ -29,14 +29,14 @@ function getArchiveEntry(archive: Unzipped, extension: string): Uint8Array {
 
 /** Reads the National Weather Service's zipped marine zone shapefile in `directory`. */
 export async function readMarineZones(directory: string): Promise<MarineZone[]> {
-  return parseFile(await findSourceFile(directory, /^mz.*\.zip$/), async (content) => {
+  return parseFile(await findSourceFile(directory, /^mz.*\.zip$/i), async (content) => {
     const archive = unzipSync(content);
     const { features } = await readShapefile(
       getArchiveEntry(archive, '.shp'),
       getArchiveEntry(archive, '.dbf'),
       { encoding: 'utf-8' },
     );
-    return marineZoneSchema.array().parse(features);
+    return marineZoneSchema.array().min(1, 'Expected at least one zone').parse(features);
   });
 }
 

@@ -25,7 +25,7 @@ const xmlParser = new XMLParser({
 /** Reads NDBC's list of active stations in `directory`. */
 export async function readNdbcStations(directory: string): Promise<NdbcStation[]> {
   return parseFile(
-    await findSourceFile(directory, /^activestations.*\.xml$/),
+    await findSourceFile(directory, /^activestations.*\.xml$/i),
     (content) => documentSchema.parse(xmlParser.parse(content)).stations.station,
   );
 }

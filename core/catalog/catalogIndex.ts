@@ -10,7 +10,7 @@ export interface CatalogIndex {
   stationsById: ReadonlyMap<string, Station>;
 }
 
-function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
 
