@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { FeatureList } from '../features/subscription/FeatureList';
+import { PaywallHero } from '../features/subscription/PaywallHero';
 import { PlanPicker } from '../features/subscription/PlanPicker';
 import { PurchaseControls } from '../features/subscription/PurchaseControls';
 import { usePlans } from '../features/subscription/usePlans';
@@ -10,6 +11,7 @@ import { translate } from '../i18n/translate';
 import { getAdapters } from '../services/adapters';
 import type { Billing } from '../services/billing';
 import { selectIsSubscriber, useAccountStore } from '../store/accountStore';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -50,17 +52,21 @@ function PaywallLayout({
   footer?: ReactNode;
 }): ReactElement {
   const goBack = useGoBack();
+  // With enlarged text, a pinned footer would leave no room for the plans.
+  const isLargeText = useIsLargeText();
   return (
     <Screen
       title={translate('paywall.title')}
       onBack={goBack}
       width="narrow"
-      footer={footer}
+      footer={!isLargeText && footer}
       testID="paywall.screen"
     >
-      <Text variant="section">{translate('paywall.heading')}</Text>
-      {children}
+      <PaywallHero />
+      <Text variant="emptyTitle">{translate('paywall.heading')}</Text>
       <FeatureList />
+      {children}
+      {isLargeText && footer}
       <Text variant="caption" color="muted" align="center">
         {translate('paywall.freeNote')}
       </Text>

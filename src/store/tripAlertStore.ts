@@ -32,8 +32,6 @@ export function addTripAlert({ id, title, body }: TripAlert): void {
   });
 }
 
-export function dismissTripAlert(alertId: string): void {
-  useTripAlertStore.setState(({ unreadAlerts }) => ({
-    unreadAlerts: unreadAlerts.filter(({ id }) => id !== alertId),
-  }));
+export function dismissTripAlerts(): void {
+  useTripAlertStore.setState({ unreadAlerts: [] });
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { refreshAccount } from './accountStore';
 import { clockReadingSchema, updateClock } from './clockStore';
+import { refreshConditions } from './conditionsStore';
 import { createPersistedStore } from './createPersistedStore';
 import { enablePush } from './pushStore';
 import { addTripAlert } from './tripAlertStore';
@@ -41,6 +42,19 @@ function setSnapshot(snapshot: TripSnapshot | null): void {
   useTripStore.setState({ snapshot, hasRefreshFailed: false });
 }
 
+function applySnapshot(snapshot: TripSnapshot): void {
+  const { launchId, lastAlert, state } = snapshot.trip;
+  const previousAlertId = useTripStore.getState().snapshot?.trip.lastAlert?.id;
+  setSnapshot(snapshot);
+  if (lastAlert && lastAlert.id !== previousAlertId) {
+    addTripAlert(lastAlert);
+    // The launch's cards must not keep a Go that the alert contradicts.
+    void refreshConditions(launchId);
+  }
+  // A lapse or a deleted boat may have stopped the trip.
+  if (state !== 'active') void refreshAccount();
+}
+
 function isStoredTrip(tripId: string | undefined): boolean {
   const { snapshot } = useTripStore.getState();
   return snapshot !== null && snapshot.trip.id === tripId;
@@ -67,10 +81,7 @@ export async function refreshTrip(): Promise<void> {
     setSnapshot(null);
     return;
   }
-  setSnapshot({ trip, serverTime, requestedAt });
-  if (trip.lastAlert) addTripAlert(trip.lastAlert);
-  // A lapse or a deleted boat may have stopped the trip.
-  if (trip.state !== 'active') await refreshAccount();
+  applySnapshot({ trip, serverTime, requestedAt });
 }
 
 export async function startTrip(input: TripInput): Promise<void> {

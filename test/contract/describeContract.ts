@@ -7,18 +7,25 @@ import { readEmailSecrets } from '../support/emailSecrets';
 import { startTestServer } from '../support/testServer';
 
 async function startRealApi() {
-  const { url, clock, inbox, close } = await startTestServer();
+  const { url, clock, inbox, store, close } = await startTestServer();
   const readEmail = (address: string) => readEmailSecrets(inbox, address);
-  return { ...createApiClients({ baseURL: url }), clock, readEmail, close };
+  const createPurchase = () => store.createPurchase('monthly');
+  return { ...createApiClients({ baseURL: url }), clock, readEmail, createPurchase, close };
 }
 
 type ContractApi = Awaited<ReturnType<typeof startRealApi>>;
 
 async function startFakeApi(): Promise<ContractApi> {
   const clock = createDrivableClock();
-  const { adapter, state } = createFakeApi({ now: clock.now });
+  const { adapter, state, createPurchase } = createFakeApi({ now: clock.now });
   const readEmail = async (address: string) => state.emails.findLast(({ to }) => to === address)!;
-  return { ...createApiClients({ adapter }), clock, readEmail, close: async () => {} };
+  return {
+    ...createApiClients({ adapter }),
+    clock,
+    readEmail,
+    createPurchase,
+    close: async () => {},
+  };
 }
 
 /** Defines the same tests for both APIs. `api` is populated before the first test runs. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { parse as parseQueryString } from 'node:querystring';
 
 import {
@@ -13,9 +14,17 @@ import { authRoutes, createAccount } from './authRoutes';
 import { launchRoutes } from './launchRoutes';
 import { type FakeRequest, type FakeResponse, routeRequest } from './router';
 import { createFakeState, createSession } from './state';
+import { subscriberRoutes } from './subscriberRoutes';
+import { tripRoutes } from './tripRoutes';
 import type { BoatInput } from '../../core/schemas/boat';
 
-const ROUTES = { ...authRoutes, ...accountRoutes, ...launchRoutes };
+const ROUTES = {
+  ...authRoutes,
+  ...accountRoutes,
+  ...launchRoutes,
+  ...subscriberRoutes,
+  ...tripRoutes,
+};
 
 const SERVER_ERROR = {
   status: 500,
@@ -94,6 +103,13 @@ export function createFakeApi(options: Parameters<typeof createFakeState>[0] = {
 
     /** Makes every existing token answer 401. */
     revokeSessions: () => state.sessionsByToken.clear(),
+
+    /** Returns a receipt that the API accepts. */
+    createPurchase() {
+      const receipt = randomUUID();
+      state.purchasesByReceipt.set(receipt, {});
+      return receipt;
+    },
 
     /** Creates an account and a session. The first boat and the first favorite are active. */
     seedAccount({

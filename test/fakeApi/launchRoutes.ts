@@ -1,12 +1,21 @@
 import { createHash } from 'node:crypto';
 
 import { requireBoat, requireLaunch } from './accountRoutes';
-import { encodeResponse, type FakeRequest, type FakeRoutes, requireSession } from './router';
+import {
+  encodeResponse,
+  type FakeRequest,
+  type FakeRoutes,
+  requireSession,
+  requireSubscriber,
+} from './router';
 import type { FakeState } from './state';
+import { buildOutlook } from '../../core/report/buildOutlook';
 import { buildStatusResults } from '../../core/report/buildStatusResults';
 import { launchPointSchema } from '../../core/schemas/launch';
-import { statusResponseSchema } from '../../core/schemas/status';
+import { outlookResponseSchema, statusResponseSchema } from '../../core/schemas/status';
 import { buildConditions } from '../support/conditionsFixtures';
+
+const OUTLOOK_HOUR_COUNT = 8 * 24;
 
 function findRequestedBoat(state: FakeState, request: FakeRequest) {
   if (!request.token && !request.query.boatId) return undefined;
@@ -15,7 +24,7 @@ function findRequestedBoat(state: FakeState, request: FakeRequest) {
   return boatId ? requireBoat(account, boatId) : undefined;
 }
 
-function getConditions(state: FakeState, launchId: string, forecastHourCount?: number) {
+export function getConditions(state: FakeState, launchId: string, forecastHourCount?: number) {
   const launch = requireLaunch(state, launchId);
   return buildConditions({
     launch,
@@ -41,5 +50,13 @@ export const launchRoutes: FakeRoutes = {
     const conditions = getConditions(state, request.id);
     const results = boat ? buildStatusResults({ conditions, boat, now: state.now() }) : [];
     return encodeResponse(statusResponseSchema, { results, conditions });
+  },
+
+  'GET /launches/:id/outlook': (state, request) => {
+    requireSubscriber(state, request);
+    const boat = findRequestedBoat(state, request);
+    const conditions = getConditions(state, request.id, OUTLOOK_HOUR_COUNT);
+    const days = boat ? buildOutlook({ conditions, boat, now: state.now() }) : [];
+    return encodeResponse(outlookResponseSchema, { days, conditions });
   },
 };

@@ -40,6 +40,12 @@ export function requireSession(state: FakeState, { token = '' }: FakeRequest) {
   return session;
 }
 
+export function requireSubscriber(state: FakeState, request: FakeRequest) {
+  const { account } = requireSession(state, request);
+  if (account.user.isPro) return account;
+  throw new HttpError(403, 'subscription_required', 'This needs a subscription.');
+}
+
 function convertError(error: unknown): FakeResponse {
   if (error instanceof z.ZodError) {
     const [{ message, path }] = error.issues;

@@ -4,6 +4,8 @@ import bundledCatalog from '../../assets/catalog/catalog.json';
 import { createCatalogIndex } from '../../core/catalog/catalogIndex';
 import type { Account } from '../../core/schemas/account';
 import type { Catalog } from '../../core/schemas/catalog';
+import type { SavedRoute } from '../../core/schemas/route';
+import type { Trip } from '../../core/schemas/trip';
 import type { ConditionsOptions } from '../support/conditionsFixtures';
 
 export interface FakeAccount extends Account {
@@ -28,6 +30,11 @@ export function createFakeState({ catalog = bundledCatalog as Catalog, now = () 
     emails: [] as FakeEmail[],
     /** Applies to every launch. */
     conditions: {} as ConditionsOptions,
+    purchasesByReceipt: new Map<string, { userId?: string }>(),
+    /** Newest first. */
+    trips: [] as Trip[],
+    /** Newest first. */
+    routes: [] as SavedRoute[],
   };
 }
 export type FakeState = ReturnType<typeof createFakeState>;

@@ -105,7 +105,13 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginRight: -SPACING.xs },
   title: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: 2 },
-  figure: { minWidth: '23%', maxWidth: '100%' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+    marginTop: 2,
+  },
+  figure: { minWidth: '24%', maxWidth: '100%' },
   reason: { gap: SPACING.sm, paddingVertical: 2 },
 });

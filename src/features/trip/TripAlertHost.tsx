@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type TripStatus, useTripStatus } from './useTripStatus';
 import { formatAge } from '../../../core/time/formatAge';
 import { translate } from '../../i18n/translate';
-import { dismissTripAlert, type TripAlert, useTripAlertStore } from '../../store/tripAlertStore';
+import { dismissTripAlerts, type TripAlert, useTripAlertStore } from '../../store/tripAlertStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { COLUMN_WIDTH, FLOATING_SHADOW, RADIUS, SPACING } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -14,12 +14,12 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 
 /**
- * Shows the newest unread alert above every screen until the user dismisses it. It is not a
+ * Shows the unread alerts above every screen until the user dismisses them. It is not a
  * `Modal`, because iOS would not present one while a confirmation dialog is open.
  */
 export function TripAlertHost(): ReactElement | null {
-  const alert = useTripAlertStore(({ unreadAlerts }) => unreadAlerts[0]);
-  return alert ? <AlertCard key={alert.id} {...alert} /> : null;
+  const [alert, ...earlierAlerts] = useTripAlertStore((state) => state.unreadAlerts);
+  return alert ? <AlertCard key={alert.id} {...alert} earlierAlerts={earlierAlerts} /> : null;
 }
 
 function describeAlertAge(
@@ -29,7 +29,11 @@ function describeAlertAge(
   return now !== null && lastAlert?.id === alertId ? formatAge(now - lastAlert.createdAt) : null;
 }
 
-function AlertCard({ id, title, body }: TripAlert): ReactElement {
+interface AlertCardProps extends TripAlert {
+  earlierAlerts: readonly TripAlert[];
+}
+
+function AlertCard({ id, title, body, earlierAlerts }: AlertCardProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const status = useTripStatus();
@@ -51,10 +55,15 @@ function AlertCard({ id, title, body }: TripAlert): ReactElement {
         </View>
         <Text variant="emptyTitle">{title}</Text>
         <Text>{body}</Text>
+        {earlierAlerts.map((alert) => (
+          <Text key={alert.id} variant="caption" color="muted">
+            {translate('trip.alert.earlier', { body: alert.body })}
+          </Text>
+        ))}
       </ScrollView>
       <Button
         label={translate('trip.alert.dismiss')}
-        onPress={() => dismissTripAlert(id)}
+        onPress={dismissTripAlerts}
         testID="trip.alert.dismiss"
       />
     </View>

@@ -9,6 +9,7 @@ import { type TripStatus, useTripStatus } from './useTripStatus';
 import { formatClockTime } from '../../../core/time/formatTime';
 import { use24HourClock } from '../../hooks/use24HourClock';
 import { translate } from '../../i18n/translate';
+import { useAccountStore } from '../../store/accountStore';
 import { useConditionsStore } from '../../store/conditionsStore';
 import { dismissStoppedTrip } from '../../store/tripStore';
 import { useTheme } from '../../theme/ThemeContext';
@@ -40,6 +41,7 @@ function BannerContent({
     ({ entries }) =>
       entries.find((entry) => entry.conditions.launch.id === trip.launchId)?.conditions,
   );
+  const boat = useAccountStore(({ boats }) => boats.find(({ id }) => id === trip.boatId));
   const returnTime =
     conditions && formatClockTime(trip.endBy, { calendar: conditions.calendar, uses24HourClock });
   const { title, detail, icon, tone } = describeTrip(status, returnTime);
@@ -57,9 +59,9 @@ function BannerContent({
             style={styles.text}
           >
             <Text variant="label" color="muted" numberOfLines={1}>
-              {conditions
-                ? translate('trip.banner.labelWithLaunch', { launch: conditions.launch.name })
-                : translate('trip.banner.label')}
+              {[translate('trip.banner.label'), conditions?.launch.name, boat?.name]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
             <View style={styles.titleRow}>
               <Icon name={icon} size={18} color={tone} />

@@ -4,26 +4,26 @@ export const subscription = {
   features: {
     outlook: {
       title: '7-day outlook',
-      summary: 'A verdict and best window for every day this week.',
+      summary: 'Daily verdicts and best windows.',
     },
     route: {
       title: 'Route Check',
-      summary: 'The roughest stretch of your run, before you reach it.',
+      summary: 'The roughest stretch of your run.',
     },
     trip: {
       title: 'Trip Mode',
-      summary: "An alert if conditions get worse while you're out.",
+      summary: "Alerts if it worsens while you're out.",
     },
     camera: {
       title: 'Live cameras',
-      summary: 'A look at the water, at the few launches near a camera.',
+      summary: 'At the few launches that have one.',
     },
   },
 } as const;
 
 export const paywall = {
   title: 'Subscribe',
-  heading: 'Plan the week. Get a warning when it turns.',
+  heading: 'Stay ahead of the weather',
   freeNote: "Today's verdicts, tides and warnings are always free.",
   loading: 'Getting prices…',
   plansFailed: "Couldn't get prices from the store.",
@@ -34,7 +34,7 @@ export const paywall = {
     annual: { title: 'Annual', period: 'a year' },
     saving: 'Save {{percent}}%',
   },
-  terms: 'Renews at {{price}} {{period}} until you cancel in the store.',
+  terms: 'Renews at {{price}} {{period}} until you cancel.',
   subscribe: 'Subscribe',
   signIn: 'Sign in to subscribe',
   restore: 'Restore purchases',

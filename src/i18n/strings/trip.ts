@@ -2,7 +2,8 @@ export const trip = {
   start: 'Start trip',
   sheet: {
     title: 'Heading out?',
-    message: "We'll keep checking the water from {{launch}} for {{boat}} until you're back.",
+    message:
+      "Until your return time, we'll alert you if the water around {{launch}} gets worse for {{boat}}.",
     returnTime: 'Back by',
     earlier: '30 minutes earlier',
     later: '30 minutes later',
@@ -12,7 +13,6 @@ export const trip = {
   },
   banner: {
     label: 'Trip',
-    labelWithLaunch: 'Trip from {{launch}}',
     hint: "Opens the trip's launch",
     everywhere: '{{verdict}} on all waterways',
     somewhere: '{{verdict}} · {{waterways}}',
@@ -23,7 +23,7 @@ export const trip = {
     reconnecting: 'Reconnecting…',
     lostContact: 'Lost contact',
     overdue: 'Checks are overdue',
-    silence: "Silence doesn't mean all clear. Watch the weather.",
+    silence: "Silence doesn't mean all clear.",
     stopped: 'Monitoring has stopped',
     stoppedDetail: "You won't get more alerts.",
     dismiss: 'Dismiss',
@@ -40,6 +40,6 @@ export const trip = {
     confirm: 'Stop trip',
     cancel: 'Keep it running',
   },
-  alert: { label: 'Trip alert', dismiss: 'Got it' },
+  alert: { label: 'Trip alert', earlier: 'Earlier: {{body}}', dismiss: 'Got it' },
   signOutWarning: "This phone won't get any more alerts for your trip.",
 } as const;

@@ -7,18 +7,21 @@ export interface UserOptions {
   boats?: (typeof SKIFF_INPUT)[];
   /** The last becomes the active launch. Default: Vilano Ramp. */
   launchIds?: string[];
+  /** Makes the user a subscriber. */
+  receipt?: string;
 }
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
 export async function createUser(
   apiUrl: string,
-  { boats = [SKIFF_INPUT], launchIds = ['fl-vilano-ramp'] }: UserOptions = {},
+  { boats = [SKIFF_INPUT], launchIds = ['fl-vilano-ramp'], receipt }: UserOptions = {},
 ) {
   const user = await createApiClients({ baseURL: apiUrl }).signUp();
   const config = { validateStatus: (status: number) => status < 300 };
   for (const boat of boats) await user.client.post('/boats', boat, config);
   for (const launchId of launchIds) await user.client.put(`/favorites/${launchId}`, {}, config);
+  if (receipt) await user.client.put('/account/subscription', { receipt }, config);
 
   const { data: account } = await user.client.get('/account', config);
   return { ...user, password: PASSWORD, account };
