@@ -12,9 +12,9 @@ const RIBBON_LABEL = 'Sample conditions';
 const DEVELOPMENT_MARKERS = [RIBBON_LABEL, TEST_LOGIN.email, 'NWS Sample Office'];
 
 function readFiles(directory: string, namePattern: RegExp) {
-  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((name) => namePattern.test(name) && !name.startsWith('node_modules'))
-    .map((name) => readFileSync(path.join(directory, name), 'utf8'));
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile() && namePattern.test(entry.name))
+    .map((entry) => readFileSync(path.join(entry.parentPath, entry.name), 'utf8'));
 }
 
 /** Returns the bundled files, relative to the repository root. */
