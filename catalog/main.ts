@@ -4,7 +4,6 @@ import { parseArgs } from 'node:util';
 
 import { buildBundledCatalog } from './guide/buildBundledCatalog';
 import { readGuide } from './guide/readGuide';
-import { writeNationalCatalog } from './national/writeNationalCatalog';
 import { describeError } from './parseFile';
 import { writeCatalog } from './writeCatalog';
 import { writeZipCentroids } from './zips';
@@ -23,10 +22,12 @@ async function runBundledBuild(outputPath: string): Promise<Catalog> {
   return catalog;
 }
 
-function runNationalBuild(sourcesDirectory: string, outputPath: string): Promise<Catalog> {
+async function runNationalBuild(sourcesDirectory: string, outputPath: string): Promise<Catalog> {
   if (isBundledCatalogPath(outputPath)) {
     throw new Error('--sources requires --out FILE, a path other than the bundled catalog');
   }
+  // Loaded on demand, because its data packages take seconds to parse.
+  const { writeNationalCatalog } = await import('./national/writeNationalCatalog');
   return writeNationalCatalog(sourcesDirectory, outputPath, console.log);
 }
 

@@ -1,7 +1,8 @@
 import { type Station, stationsById } from '@neaps/tide-database';
 
-import { createPointIndex } from './national/geography/pointIndex';
+import { getDistanceMi } from '../core/distance';
 import { requireDefined } from '../core/requireDefined';
+import { createPointIndex } from './national/geography/pointIndex';
 import type { Waterway } from '../core/schemas/launch';
 import type { Coordinates } from '../core/schemas/primitives';
 
@@ -9,6 +10,13 @@ const NOAA_ID_PREFIX = 'noaa/';
 
 /** The five lakes, Lake St. Clair and the St. Lawrence River. */
 const GREAT_LAKES_ZONE_PATTERN = /^(L[CEHMOS]|SL)Z/;
+
+/**
+ * On the Southeast and Gulf coasts, inside water lacks a station only where its tide is negligible,
+ * as on Albemarle Sound. The nearest station would give the ocean's tide.
+ */
+const LAGOON_COAST_ZONE_PATTERN = /^(AM|GM)Z/;
+const TIDELESS_DISTANCE_MI = 20;
 
 function hasNoaaPredictions(station: Station): boolean {
   return (
@@ -37,9 +45,21 @@ export function listTideStationNames(position: Coordinates, radiusKm: number): s
   return tideStationIndex.findWithin(position, radiusKm).map(({ name }) => name);
 }
 
-/** Returns the id of the nearest CO-OPS prediction station, or null on the Great Lakes. */
-export function findTideStationId(position: Coordinates, homeWaterway: Waterway): string | null {
-  if (homeWaterway.marineZones.some((zone) => GREAT_LAKES_ZONE_PATTERN.test(zone))) return null;
-  const station = tideStationIndex.findNearest(position, () => true);
-  return requireDefined(station, `tide station near ${position.lat}, ${position.lon}`).id;
+/** Returns the id of the nearest CO-OPS prediction station, or null on water without tides. */
+export function findTideStationId(
+  position: Coordinates,
+  { marineZones, type }: Waterway,
+): string | null {
+  const isInZone = (pattern: RegExp): boolean => marineZones.some((zone) => pattern.test(zone));
+  if (isInZone(GREAT_LAKES_ZONE_PATTERN)) return null;
+
+  const station = requireDefined(
+    tideStationIndex.findNearest(position, () => true),
+    `tide station near ${position.lat}, ${position.lon}`,
+  );
+  const isTideless =
+    type !== 'nearshore' &&
+    isInZone(LAGOON_COAST_ZONE_PATTERN) &&
+    getDistanceMi(position, station) > TIDELESS_DISTANCE_MI;
+  return isTideless ? null : station.id;
 }

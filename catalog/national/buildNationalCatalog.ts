@@ -8,13 +8,13 @@ import { selectSites } from './sites/selectSites';
 import { type DroppedSite, hasPosition } from './sites/site';
 import { listWaterways } from './waterways/listWaterways';
 import { createOpenWaterFinder } from './waterways/openWater';
+import { indexById } from '../../core/catalog/catalogIndex';
 import type { Catalog } from '../../core/schemas/catalog';
 import type { LaunchSummary, Waterway } from '../../core/schemas/launch';
 import { assembleCatalog } from '../assembleCatalog';
 import { buildBundledCatalog } from '../guide/buildBundledCatalog';
 import type { Guide } from '../guide/readGuide';
 import { linkLaunch, type UnlinkedLaunch } from '../linkLaunch';
-import { indexById } from '../../core/catalog/catalogIndex';
 
 const CREDITS = [
   'Boat ramps: U.S. Geological Survey',

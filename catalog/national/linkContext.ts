@@ -1,8 +1,7 @@
 import type { FindAddress } from './geography/addresses';
-import { createRepresentativeCheck, type IsRepresentative } from './geography/exposure';
+import { createOpenBearingCounter, type WaterGeometry } from './geography/exposure';
 import { createPointIndex, type PointIndex } from './geography/pointIndex';
 import { createPolygonIndex, type PolygonIndex } from './geography/polygonIndex';
-import type { Shoreline } from './geography/shoreline';
 import { listZoneWaters, type ZoneWater } from './geography/zoneWaters';
 import type { NationalSources } from './readNationalSources';
 import type { Site } from './sites/site';
@@ -12,14 +11,12 @@ import type { Catalog } from '../../core/schemas/catalog';
 import type { LaunchPoint } from '../../core/schemas/launch';
 
 /** The spatial indexes that locate a site and link it to its waterways. */
-export interface LinkContext {
-  shoreline: Shoreline;
+export interface LinkContext extends WaterGeometry {
   zones: PolygonIndex<ZoneWater>;
   stations: PointIndex<OpenWaterStation>;
   guideLaunches: PointIndex<LaunchPoint>;
   sitesWithWaterNames: PointIndex<Site>;
   findAddress: FindAddress;
-  isRepresentative: IsRepresentative;
 }
 
 export function createLinkContext(
@@ -31,7 +28,7 @@ export function createLinkContext(
   return {
     shoreline: sources.shoreline,
     findAddress: sources.findAddress,
-    isRepresentative: createRepresentativeCheck(sources.shoreline),
+    countOpenBearings: createOpenBearingCounter(sources.shoreline),
     zones: createPolygonIndex(listZoneWaters(sources.zones)),
     stations: createPointIndex(listOpenWaterStations(sources.buoys, bundled)),
     guideLaunches: createPointIndex(

@@ -46,18 +46,33 @@ export function measureExposure(position: Coordinates, shoreline: Shoreline): Ex
   };
 }
 
-/** Whether conditions at `source` can stand for `target`: in sight over water, and no less exposed. */
-export type IsRepresentative = (source: Coordinates, target: Coordinates) => boolean;
+/** Returns on how many of the 24 bearings from `position` the water is open. */
+export type CountOpenBearings = (position: Coordinates) => number;
 
-export function createRepresentativeCheck(shoreline: Shoreline): IsRepresentative {
-  const countsByPosition = new WeakMap<Coordinates, number>();
-  function countOpenBearings(position: Coordinates): number {
+export function createOpenBearingCounter(shoreline: Shoreline): CountOpenBearings {
+  const countsByPosition = new Map<string, number>();
+  return (position) => {
+    const key = `${position.lat},${position.lon}`;
     const count =
-      countsByPosition.get(position) ?? measureExposure(position, shoreline).openWaterPoints.length;
-    countsByPosition.set(position, count);
+      countsByPosition.get(key) ?? measureExposure(position, shoreline).openWaterPoints.length;
+    countsByPosition.set(key, count);
     return count;
-  }
-  return (source, target) =>
+  };
+}
+
+export interface WaterGeometry {
+  shoreline: Shoreline;
+  countOpenBearings: CountOpenBearings;
+}
+
+/** Whether conditions at `source` can stand for `target`: in sight over water, and as exposed. */
+export function isRepresentative(
+  source: Coordinates,
+  target: Coordinates,
+  { shoreline, countOpenBearings }: WaterGeometry,
+): boolean {
+  return (
     isPathOverWater(source, target, shoreline) &&
-    countOpenBearings(source) >= MIN_OPEN_BEARING_RATIO * countOpenBearings(target);
+    countOpenBearings(source) >= MIN_OPEN_BEARING_RATIO * countOpenBearings(target)
+  );
 }

@@ -1,6 +1,6 @@
+import type { WaterGeometry } from './exposure';
 import { getBoundsAround, sortWithinRadius } from './geometry';
 import type { PolygonIndex, RegionMatch } from './polygonIndex';
-import type { Shoreline } from './shoreline';
 import type { ZoneWater } from './zoneWaters';
 import type { Coordinates } from '../../../core/schemas/primitives';
 
@@ -9,30 +9,37 @@ interface Grid {
   /** The least distance from the zone's edge. */
   clearanceKm: number;
   searchRadiusKm: number;
+  minOpenBearingCount?: number;
+  ignoresShoreline?: boolean;
 }
 
 /** The width of a forecast cell, so that the point's cell has no land in it. */
 const OPEN_CLEARANCE_KM = 2.5;
 
 const OPEN_GRID: Grid = { linesPerDegree: 25, clearanceKm: OPEN_CLEARANCE_KM, searchRadiusKm: 10 };
-const CONFINED_GRIDS: Grid[] = [
+
+/**
+ * Tried in order. A sea zone can also cover rivers and wide lagoons, whose forecast would understate
+ * the sea's waves, so its point must be open on half of all bearings.
+ */
+const SEA_GRIDS: Grid[] = [10, 30, 70].map((searchRadiusKm) => ({
+  ...OPEN_GRID,
+  searchRadiusKm,
+  minOpenBearingCount: 12,
+}));
+
+/** Tried in order. Distant wide water precedes a near arm, whose forecast would understate it. */
+const ENCLOSED_WATER_GRIDS: Grid[] = [
+  OPEN_GRID,
   { linesPerDegree: 50, clearanceKm: 1, searchRadiusKm: 8 },
+  { ...OPEN_GRID, searchRadiusKm: 25 },
+  { linesPerDegree: 50, clearanceKm: 1, searchRadiusKm: 20 },
   { linesPerDegree: 100, clearanceKm: 0.3, searchRadiusKm: 5 },
   { linesPerDegree: 500, clearanceKm: 0.05, searchRadiusKm: 2 },
+  { linesPerDegree: 100, clearanceKm: 0.3, searchRadiusKm: 30 },
+  // For a river zone that the shoreline lacks.
+  { linesPerDegree: 200, clearanceKm: 0.1, searchRadiusKm: 10, ignoresShoreline: true },
 ];
-
-/** For a site far up a river or estuary that the zone also covers. */
-const DISTANT_OPEN_GRID: Grid = {
-  linesPerDegree: 25,
-  clearanceKm: OPEN_CLEARANCE_KM,
-  searchRadiusKm: 30,
-};
-const DISTANT_CONFINED_GRID: Grid = { linesPerDegree: 100, clearanceKm: 0.3, searchRadiusKm: 30 };
-
-const GRIDS_BY_ZONE_TYPE: Record<ZoneWater['type'], Grid[]> = {
-  nearshore: [OPEN_GRID, DISTANT_OPEN_GRID, ...CONFINED_GRIDS, DISTANT_CONFINED_GRID],
-  bay: [OPEN_GRID, ...CONFINED_GRIDS, DISTANT_OPEN_GRID, DISTANT_CONFINED_GRID],
-};
 
 export interface ForecastPoint {
   point: Coordinates;
@@ -62,14 +69,15 @@ function listGridPoints(center: Coordinates, grid: Grid): Coordinates[] {
 export function findForecastPoint(
   { region: zone, nearestPoint }: RegionMatch<ZoneWater>,
   zones: PolygonIndex<ZoneWater>,
-  shoreline: Shoreline,
+  { shoreline, countOpenBearings }: WaterGeometry,
 ): ForecastPoint | undefined {
-  for (const grid of GRIDS_BY_ZONE_TYPE[zone.type]) {
+  for (const grid of [...(zone.isSea ? SEA_GRIDS : []), ...ENCLOSED_WATER_GRIDS]) {
     const point = listGridPoints(nearestPoint, grid).find(
       (candidate) =>
-        shoreline.isWater(candidate) &&
+        (grid.ignoresShoreline || shoreline.isWater(candidate)) &&
         zones.findContaining(candidate).includes(zone) &&
-        !zones.hasEdgeWithin(candidate, grid.clearanceKm),
+        !zones.hasEdgeWithin(candidate, grid.clearanceKm) &&
+        (!grid.minOpenBearingCount || countOpenBearings(candidate) >= grid.minOpenBearingCount),
     );
     if (point) return { point, isConfined: grid.clearanceKm < OPEN_CLEARANCE_KM };
   }

@@ -4,6 +4,8 @@ import type { MarineZone } from '../../sources/marineZones';
 export interface ZoneWater extends MarineZone {
   waterName: string;
   type: 'bay' | 'nearshore';
+  /** Is named for an ocean, the Gulf or a Great Lake, not for a bay or strait. */
+  isSea: boolean;
   /** Lies beyond another zone, so it touches only islands. */
   isOffshore: boolean;
 }
@@ -74,6 +76,7 @@ export function listZoneWaters(zones: readonly MarineZone[]): ZoneWater[] {
       ...zone,
       waterName: waterName ?? seaName,
       type: waterName && !OPEN_WATER_PATTERN.test(waterName) ? 'bay' : 'nearshore',
+      isSea: waterName === undefined,
       isOffshore: OFFSHORE_PATTERN.test(zone.name),
     };
   });

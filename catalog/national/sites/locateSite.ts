@@ -7,8 +7,8 @@ import {
 } from './waterNames';
 import { listTideStationNames } from '../../tideStations';
 import { isPathOverWater } from '../geography/exposure';
+import { findZoneEntrance } from '../geography/findZoneEntrance';
 import { getDistanceKm, interpolatePosition } from '../geography/geometry';
-import { isConnectedToZone } from '../geography/isConnectedToZone';
 import type { RegionMatch } from '../geography/polygonIndex';
 import type { ZoneWater } from '../geography/zoneWaters';
 import type { LinkContext } from '../linkContext';
@@ -28,7 +28,7 @@ const TIDAL_RADIUS_KM = 3;
 const SAME_NAME_RADIUS_KM = 10;
 
 export interface CoastalSite extends Site {
-  /** The nearest zone and any about as near, nearest first. */
+  /** The zone that the site's water leads to, the nearest zone and any about as near. */
   zoneMatches: RegionMatch<ZoneWater>[];
 }
 
@@ -80,7 +80,8 @@ function isKnownCoastalWater(waterName: string, site: CoastalSite, context: Link
 function isCoastal(site: CoastalSite, zoneDistanceKm: number, context: LinkContext): boolean {
   if (site.waterClass) return site.waterClass === 'tidal';
   const isKnown = (waterName: string): boolean => isKnownCoastalWater(waterName, site, context);
-  const isConnected = (): boolean => isConnectedToZone(site, context.zones, context.shoreline);
+  const isConnected = (): boolean =>
+    findZoneEntrance(site, context.zones, context.shoreline) !== undefined;
 
   const lakeNames = site.waterNames.filter((name) => getWaterKind(name) === 'lake');
   const kinds = site.waterNames.map(getWaterKind);
@@ -98,10 +99,28 @@ function isCoastal(site: CoastalSite, zoneDistanceKm: number, context: LinkConte
   );
 }
 
+/** The nearest zone can be across a peninsula from the one that the site's water leads to. */
+function addConnectedZones(site: CoastalSite, { zones, shoreline }: LinkContext): CoastalSite {
+  const isBesideZone = site.zoneMatches.some(({ distanceKm }) => distanceKm <= ZONE_TOLERANCE_KM);
+  const entrance = isBesideZone ? undefined : findZoneEntrance(site, zones, shoreline);
+  if (!entrance) return site;
+  const connectedMatches = zones
+    .findContaining(entrance)
+    .filter((zone) => site.zoneMatches.every(({ region }) => region.waterName !== zone.waterName))
+    .map((region) => ({
+      region,
+      distanceKm: getDistanceKm(site, entrance),
+      nearestPoint: entrance,
+    }));
+  return { ...site, zoneMatches: [...connectedMatches, ...site.zoneMatches] };
+}
+
 /** Adds the marine zones and the water names of `site`. Returns undefined for an inland site. */
 export function locateSite(site: Site, context: LinkContext): CoastalSite | undefined {
   const zoneMatches = context.zones.findNearest(site, MAX_ZONE_DISTANCE_KM, ZONE_TOLERANCE_KM);
   if (!zoneMatches[0]) return undefined;
   const locatedSite = { ...site, ...inferWater(site, context), zoneMatches };
-  return isCoastal(locatedSite, zoneMatches[0].distanceKm, context) ? locatedSite : undefined;
+  return isCoastal(locatedSite, zoneMatches[0].distanceKm, context)
+    ? addConnectedZones(locatedSite, context)
+    : undefined;
 }

@@ -56,7 +56,9 @@ function findFwcRestriction({
   Status,
 }: FwcRamp['properties']): DropReason | undefined {
   if (!hasMatch(Status, /^open/)) return 'closed';
-  if (hasMatch(RampType, /hand launch/)) return 'paddle-only';
+  if (hasMatch(RampType, /hand launch/) || hasMatch(RampName, /- (kayak|canoe) launch$/)) {
+    return 'paddle-only';
+  }
   if (hasMatch(RampType, /airboat|seaplane/)) return 'not a launch';
   const isRestricted =
     hasMatch(AccessType, /restricted/) || hasMatch(RampName, /restricted access|residents? only/);
@@ -110,7 +112,7 @@ function convertOsmSite(record: OsmSite, kind: LaunchKind): SiteRecord {
   return {
     source: 'OpenStreetMap',
     // Some ramps are tagged as marinas.
-    kind: hasMatch(tags.name, /^(?!.*marina).*\b(ramp|launch)$/) ? 'ramp' : kind,
+    kind: hasMatch(tags.name, /^(?!.*marina).*\b(ramp|launch|access)$/) ? 'ramp' : kind,
     lat,
     lon,
     name: getSiteName(tags.name ?? '', []),

@@ -28,7 +28,7 @@ const WATER_KIND_PATTERNS: [WaterKind, RegExp][] = [
 const PROPER_NAME_PATTERN = /^(?!unnamed).*( |ICW)/i;
 
 const LEADING_WATER_NAME_PATTERN =
-  /^(Lake (?!Street|Road|Avenue|Shore|Park)\w+|.+? (?:Lake|Pond|Reservoir|River|Creek|Bayou|Slough|Bay|Cove|Harbor))\b(?! (?:Road|Rd|Street|St|Drive|Avenue)\b)/;
+  /^(Lake (?!Street|Road|Avenue|Shore|Park)\w+|.+? (?:Lake|Pond|Reservoir|River|Creek|Bayou|Slough|Bay|Cove))\b(?! (?:Road|Rd|Street|St|Drive|Avenue)\b)/;
 
 export function getWaterKind(waterName: string): WaterKind | undefined {
   return WATER_KIND_PATTERNS.find(([, pattern]) => pattern.test(waterName))?.[0];
@@ -38,7 +38,7 @@ export function getWaterKind(waterName: string): WaterKind | undefined {
 export function parseWaterNames(text: string): string[] {
   return text
     .replace(/\([^)]*\)/g, '/')
-    .split(/\s[-–—]\s|[/,;·]| (?:at|off|near|to) |(?<=Bay|River|Creek|Lake|Sound)-/)
+    .split(/\s[-–—]\s|[/,;·]| (?:at|off|near|to) |(?<=(?:Bay|River|Creek|Lake|Sound)(?: \w+)?)-/)
     .map(cleanName)
     .filter((name) => getWaterKind(name) !== undefined && PROPER_NAME_PATTERN.test(name))
     .map((name) => (getWaterKind(name) === 'icw' ? ICW_NAME : name.replace(/\bSaint /, 'St. ')));

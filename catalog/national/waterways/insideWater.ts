@@ -1,6 +1,7 @@
 import slugify from '@sindresorhus/slugify';
 
 import { MAX_WATERWAY_NAME_LENGTH, type OpenWater } from './openWater';
+import type { SiteExposure } from './siteExposure';
 import type { Waterway } from '../../../core/schemas/launch';
 import { isSheltered } from '../../../core/verdict/limits';
 import { getDistanceKm } from '../geography/geometry';
@@ -36,9 +37,10 @@ function selectWaterName({ waterNames }: Site): string | undefined {
 /** Returns the waterways of a guide launch on the same water as `site`, that water first. */
 export function findGuideWaterways(
   site: Site,
-  fetchKm: number,
+  { fetchKm, facesOpenWater }: SiteExposure,
   context: LinkContext,
 ): Waterway[] | undefined {
+  if (facesOpenWater) return undefined;
   const waterName = selectWaterName(site);
   const isNamedWater = ({ name, type }: Waterway): boolean =>
     waterName === ICW_NAME
@@ -57,11 +59,11 @@ export function findGuideWaterways(
 function getShelterFactor(
   kind: WaterKind | undefined,
   type: Waterway['type'],
-  fetchKm: number,
+  { fetchKm, facesOpenWater }: SiteExposure,
   source: OpenWater,
 ): number {
   // Current makes an inlet at least as rough as the water outside it.
-  if (kind === 'inlet' || source.isConfined) return 1;
+  if (kind === 'inlet' || facesOpenWater || source.isConfined) return 1;
   if (isSheltered(type)) return getMinShelterFactor(fetchKm);
   return source.zone.type === 'nearshore' ? SHELTER_FACTORS.bay : 1;
 }
@@ -72,16 +74,16 @@ function getShelterFactor(
  */
 export function createInsideWaterway(
   site: Site,
-  fetchKm: number,
+  exposure: SiteExposure,
   source: OpenWater,
 ): Waterway | undefined {
   const name = selectWaterName(site);
   if (!name || name.length > MAX_WATERWAY_NAME_LENGTH) return undefined;
 
   const kind = getWaterKind(name);
-  const isChannel = (kind === 'river' || kind === 'icw') && fetchKm <= MAX_FETCH_KM.wideChannel;
-  const type = isChannel ? kind : 'bay';
-  const shelterFactor = getShelterFactor(kind, type, fetchKm, source);
+  const isNarrow = !exposure.facesOpenWater && exposure.fetchKm <= MAX_FETCH_KM.wideChannel;
+  const type = isNarrow && (kind === 'river' || kind === 'icw') ? kind : 'bay';
+  const shelterFactor = getShelterFactor(kind, type, exposure, source);
   const id = slugify(`${source.waterway.id} ${name} ${type} ${shelterFactor * 100}`, {
     decamelize: false,
   });

@@ -1,7 +1,8 @@
 import { createInsideWaterway, findGuideWaterways } from './insideWater';
 import type { FindOpenWater, OpenWater } from './openWater';
+import { measureSiteExposure } from './siteExposure';
 import type { Waterway } from '../../../core/schemas/launch';
-import { type Exposure, measureExposure, SHORE_TOLERANCE_KM } from '../geography/exposure';
+import { isPathOverWater } from '../geography/exposure';
 import type { LinkContext } from '../linkContext';
 import type { CoastalSite } from '../sites/locateSite';
 import { mentionsWater } from '../sites/waterNames';
@@ -21,15 +22,6 @@ function listOpenWaters(site: CoastalSite, findOpenWater: FindOpenWater): OpenWa
   );
 }
 
-/** Beside a zone, counts as water whatever either the shoreline or the zone's outline does. */
-function measureSiteExposure(site: CoastalSite, { shoreline, zones }: LinkContext): Exposure {
-  const isBesideZone = site.zoneMatches.some(({ distanceKm }) => distanceKm <= SHORE_TOLERANCE_KM);
-  return measureExposure(site, {
-    isWater: (position) =>
-      shoreline.isWater(position) || (isBesideZone && zones.findContaining(position).length > 0),
-  });
-}
-
 /** Returns the waterways of `site`, home first, or none if its zones have no forecast point. */
 export function listWaterways(
   site: CoastalSite,
@@ -38,20 +30,18 @@ export function listWaterways(
 ): Waterway[] {
   const openWaters = listOpenWaters(site, findOpenWater);
   const openWaterways = openWaters.map(({ waterway }) => waterway);
-  const { fetchKm, openWaterPoints } = measureSiteExposure(site, context);
+  const [source] = openWaters;
+  // Whatever its water is called, a site in sight of the forecast point is on that open water.
+  if (!source || isPathOverWater(site, source.waterway.point, context.shoreline))
+    return openWaterways;
 
-  // Whatever its water is called, a site that faces open water gets no shelter.
-  const isExposed = openWaterPoints.some((point) => context.zones.findContaining(point).length > 0);
-  if (isExposed || !openWaters[0]) return openWaterways;
-
-  const guideWaterways = findGuideWaterways(site, fetchKm, context);
+  const exposure = measureSiteExposure(site, source.waterway.point, context);
+  const guideWaterways = findGuideWaterways(site, exposure, context);
   if (guideWaterways) return guideWaterways;
 
-  const home = createInsideWaterway(site, fetchKm, openWaters[0]);
+  const home = createInsideWaterway(site, exposure, source);
   const isDistinct =
     home &&
-    !openWaters.some(({ waterway }) =>
-      mentionsWater(waterway.name.replace(/, off .*/, ''), home.name),
-    );
+    !openWaterways.some(({ name }) => mentionsWater(name.replace(/, off .*/, ''), home.name));
   return isDistinct ? [home, ...openWaterways] : openWaterways;
 }

@@ -2,6 +2,7 @@ import { selectStations } from './stations';
 import type { Waterway } from '../../../core/schemas/launch';
 import type { Coordinates } from '../../../core/schemas/primitives';
 import { isSheltered } from '../../../core/verdict/limits';
+import { isRepresentative } from '../geography/exposure';
 import { findForecastPoint } from '../geography/findForecastPoint';
 import { getDistanceKm } from '../geography/geometry';
 import type { RegionMatch } from '../geography/polygonIndex';
@@ -40,7 +41,7 @@ function findGuideWaterway(
     .find(
       (waterway) =>
         context.zones.findContaining(waterway.point).includes(zone) &&
-        context.isRepresentative(waterway.point, point),
+        isRepresentative(waterway.point, point, context),
     );
 }
 
@@ -59,7 +60,7 @@ function createWaterway(
     point,
     waveForecastPoint: point,
     marineZones: [zone.id],
-    ...selectStations(point, context.stations, context.isRepresentative),
+    ...selectStations(point, context.stations, context),
   };
 }
 
@@ -72,7 +73,7 @@ function createWaterwayId(zone: ZoneWater, { lat, lon }: Coordinates): string {
 export function createOpenWaterFinder(context: LinkContext): FindOpenWater {
   const waterwaysById = new Map<string, Waterway>();
   return (zoneMatch) => {
-    const forecastPoint = findForecastPoint(zoneMatch, context.zones, context.shoreline);
+    const forecastPoint = findForecastPoint(zoneMatch, context.zones, context);
     if (!forecastPoint) return undefined;
 
     const { point, isConfined } = forecastPoint;

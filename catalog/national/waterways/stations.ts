@@ -4,7 +4,7 @@ import type { Coordinates } from '../../../core/schemas/primitives';
 import { isSheltered } from '../../../core/verdict/limits';
 import { readLatestObservations } from '../../sources/ndbcObservations';
 import { readNdbcStations } from '../../sources/ndbcStations';
-import type { IsRepresentative } from '../geography/exposure';
+import { isRepresentative, type WaterGeometry } from '../geography/exposure';
 import type { PointIndex } from '../geography/pointIndex';
 import { cleanName } from '../sites/siteNames';
 
@@ -63,12 +63,12 @@ export function listOpenWaterStations(
 export function selectStations(
   point: Coordinates,
   stations: PointIndex<OpenWaterStation>,
-  isRepresentative: IsRepresentative,
+  geometry: WaterGeometry,
 ): Pick<Waterway, 'windStationIds' | 'waveStationIds'> {
   const selectIds = (sensor: 'hasWind' | 'hasWaves', radiusKm: number): string[] =>
     stations
       .findWithin(point, radiusKm)
-      .filter((station) => station[sensor] && isRepresentative(station, point))
+      .filter((station) => station[sensor] && isRepresentative(station, point, geometry))
       .slice(0, MAX_STATION_COUNT)
       .map(({ id }) => id);
   return {

@@ -11,12 +11,12 @@ const MAX_WATER_CELL_COUNT = 6000;
 /** A zone lookup costs far more than a shoreline lookup, and a zone spans many cells. */
 const ZONE_LOOKUP_INTERVAL = 25;
 
-/** Whether the water beside `site` joins a marine zone, by a flood fill of the shoreline. */
-export function isConnectedToZone(
+/** Returns where the water beside `site` enters a marine zone, by a flood fill of the shoreline. */
+export function findZoneEntrance(
   site: Coordinates,
   zones: PolygonIndex<unknown>,
   shoreline: Shoreline,
-): boolean {
+): Coordinates | undefined {
   const [, , east, north] = getBoundsAround(site, CELL_SIZE_KM);
   const visitedKeys = new Set<number>();
   const waterCells: { column: number; row: number; position: Coordinates }[] = [];
@@ -40,8 +40,8 @@ export function isConnectedToZone(
   for (const [index, { column, row, position }] of waterCells.entries()) {
     if (index > MAX_WATER_CELL_COUNT) break;
     if (index % ZONE_LOOKUP_INTERVAL === 0 && zones.findContaining(position).length > 0)
-      return true;
+      return position;
     visitBlock(column, row, NEIGHBOR_OFFSETS);
   }
-  return false;
+  return undefined;
 }
