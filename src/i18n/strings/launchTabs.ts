@@ -46,6 +46,7 @@ export const camera = {
   offline: 'Camera offline',
   loading: 'Getting the picture…',
   imageLabel: 'Latest picture from {{name}}',
+  panoramaHint: 'Swipe to look around',
   distance: '{{miles}} mi from {{launch}}',
   note: "The camera's latest picture. Some cameras take only one an hour, and none at night.",
 } as const;
