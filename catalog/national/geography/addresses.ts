@@ -3,7 +3,6 @@ import type { MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
-import { getDistanceKm } from './geometry';
 import { createPointIndex } from './pointIndex';
 import { createPolygonIndex } from './polygonIndex';
 import { listZipAnchors, type ZipAnchor } from './zipAnchors';
