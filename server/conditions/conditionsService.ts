@@ -58,7 +58,7 @@ const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** Today, tomorrow, and the day that becomes tomorrow when a cached copy passes midnight. */
 const DEFAULT_DAY_COUNT = 3;
 const MAX_SNAPSHOT_AGE_MS = 30 * SECOND_MS;
-const MAX_SNAPSHOT_COUNT = 1000;
+const MAX_SNAPSHOT_COUNT = 600;
 
 function openFeedCache(dependencies: ConditionsDependencies): FeedCache {
   const { settings, clock } = dependencies;
@@ -81,7 +81,12 @@ function openFeedCache(dependencies: ConditionsDependencies): FeedCache {
 export function createConditionsService(dependencies: ConditionsDependencies): ConditionsService {
   const { clock, catalog, store } = dependencies;
   let cache = openFeedCache(dependencies);
-  const snapshots = new LRUCache<string, Snapshot>({ max: MAX_SNAPSHOT_COUNT });
+  const snapshots = new LRUCache<string, Snapshot>({
+    max: MAX_SNAPSHOT_COUNT,
+    // Only frees memory. `validUntil` decides validity, by the injected clock.
+    ttl: MAX_SNAPSHOT_AGE_MS,
+    ttlAutopurge: true,
+  });
 
   async function loadConditions(
     launch: LaunchPoint,
