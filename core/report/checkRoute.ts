@@ -3,7 +3,7 @@ import { requireDefined } from '../requireDefined';
 import type { Verdict } from '../schemas/status';
 import { findWorst } from '../verdict/ranking';
 
-interface RouteCheck {
+export interface RouteCheck {
   verdict: Verdict;
   /** In route order. A waterway repeats on an out-and-back route. */
   segments: readonly WaterwayReport[];
