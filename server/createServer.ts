@@ -69,7 +69,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const context: ServerContext = { ...services, conditions };
   registerRoutes(app, context);
 
-  await migrateDatabase(db);
+  await migrateDatabase(settings.databaseUrl, app.log);
   const jobRunner = await startJobRunner(context, createTasks(context));
   app.addHook('onClose', async () => {
     await jobRunner.stop();

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { App } from './app';
-import { HttpError } from './httpError';
+import { createDatabaseOutageError } from './httpError';
 import { listProviderStatuses, providerStatusSchema } from '../conditions/providerStatus';
 import type { ServerContext } from '../context';
 
@@ -15,7 +15,7 @@ async function checkHealth({ db }: ServerContext): Promise<z.infer<typeof health
   try {
     return { status: 'ok', providers: await listProviderStatuses(db) };
   } catch {
-    throw new HttpError(503, 'database_unavailable', 'The database is not answering.');
+    throw createDatabaseOutageError();
   }
 }
 

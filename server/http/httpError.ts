@@ -18,3 +18,11 @@ export class HttpError extends Error {
     this.name = 'HttpError';
   }
 }
+
+export function createDatabaseOutageError(): HttpError {
+  return new HttpError(
+    503,
+    'database_unavailable',
+    'Ramp Call is down for a moment. Try again shortly.',
+  );
+}

@@ -1,5 +1,8 @@
-import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { openDatabase } from '../../server/db/database';
+import { isDatabaseOutage } from '../../server/db/isDatabaseOutage';
 import { unlockAbandonedJobs } from '../../server/jobs/abandonedJobs';
 import { enqueueJob } from '../../server/jobs/jobQueue';
 import { startJobRunner } from '../../server/jobs/startJobRunner';
@@ -8,6 +11,7 @@ import { startTcpProxy } from '../support/tcpProxy';
 import { startServerInstance, startTestServices } from '../support/testServer';
 
 const RECOVERY = { timeout: 20_000 };
+const QUERY_TIMEOUT_MS = 1000;
 
 const services = await startTestServices();
 const proxy = await startTcpProxy(services.databaseUrl, 5432);
@@ -33,14 +37,49 @@ test('the health route answers 503 during an outage', async () => {
   });
 });
 
-test('a valid token gets a server error, not the 401 that signs a user out', async () => {
+test('a valid token gets 503, not the 401 that signs a user out', async () => {
   const { client } = await server.signUp();
   proxy.setOnline(false);
 
   expect(await client.get('/account')).toMatchObject({
-    status: 500,
-    data: { code: 'server_error' },
+    status: 503,
+    data: { code: 'database_unavailable' },
   });
+});
+
+describe('a connection that stops answering', () => {
+  async function stallTransaction() {
+    const stallingProxy = await startTcpProxy(services.databaseUrl, 5432);
+    const db = openDatabase(stallingProxy.url, server.context.log, QUERY_TIMEOUT_MS);
+    onTestFinished(() => db.destroy().then(stallingProxy.close));
+    const error = await db
+      .transaction()
+      .execute((transaction) => {
+        stallingProxy.setPaused(true);
+        return sql`select 1`.execute(transaction);
+      })
+      .catch((reason) => reason);
+    stallingProxy.setPaused(false);
+    return { db, error };
+  }
+
+  test('times out with an error that counts as an outage', async () => {
+    expect((await stallTransaction()).error).toSatisfy(isDatabaseOutage);
+  });
+
+  test('does not leave the next write inside its open transaction', async () => {
+    const { client, email } = await server.signUp();
+    const { db } = await stallTransaction();
+    await db.deleteFrom('users').where('email', '=', email).execute();
+
+    expect((await client.get('/account')).status).toBe(401);
+  });
+});
+
+test('an invalid query does not count as an outage', async () => {
+  await expect(sql`select 1 / 0`.execute(server.context.db)).rejects.not.toSatisfy(
+    isDatabaseOutage,
+  );
 });
 
 test('every write that was acknowledged around an outage is stored', async () => {
