@@ -23,6 +23,8 @@ export interface ServerDependencies {
   receiptVerifier?: ReceiptVerifier;
   /** Without one, trip alerts reach only an open app. */
   pushSender?: PushSender;
+  /** Default: true. Cron follows system time, so a caller that drives `clock` queues jobs itself. */
+  isCronEnabled?: boolean;
 }
 
 export interface ServerContext extends ServerDependencies {

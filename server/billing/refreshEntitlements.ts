@@ -2,7 +2,7 @@ import pMap from 'p-map';
 
 import { getEntitlementSchedule, updateProUntil } from './entitlements';
 import { findActivePurchase, type ReceiptVerifier } from './receiptVerifier';
-import { MINUTE_MS } from '../../core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '../../core/time/durations';
 import { runWithUserLock } from '../accounts/users';
 import type { ServerContext } from '../context';
 import type { Tables } from '../db/tables';
@@ -11,6 +11,8 @@ import type { TaskDefinition } from '../jobs/startJobRunner';
 const OUTAGE_RETRY_DELAY_MS = 15 * MINUTE_MS;
 const BATCH_SIZE = 1000;
 const CONCURRENT_VERIFICATION_COUNT = 4;
+/** Otherwise a hanging store makes runs overlap until they occupy every job worker. */
+const MAX_RUN_DURATION_MS = 45 * SECOND_MS;
 
 async function refreshEntitlement(
   { db, clock, log }: ServerContext,
@@ -25,14 +27,21 @@ async function refreshEntitlement(
   });
 
   await runWithUserLock(db, userId, async (transaction) => {
+    // A receipt that the user redeemed during the verification has made the row no longer due.
+    const dueAt = new Date(now);
     if (purchase) {
       await transaction
         .updateTable('entitlements')
         .set(getEntitlementSchedule(purchase.expiresAt, now))
         .where('purchase_id', '=', purchaseId)
+        .where('next_check_at', '<=', dueAt)
         .execute();
     } else {
-      await transaction.deleteFrom('entitlements').where('purchase_id', '=', purchaseId).execute();
+      await transaction
+        .deleteFrom('entitlements')
+        .where('purchase_id', '=', purchaseId)
+        .where('next_check_at', '<=', dueAt)
+        .execute();
     }
     await updateProUntil(transaction, userId);
   });
@@ -43,6 +52,7 @@ export async function refreshEntitlements(context: ServerContext): Promise<void>
   const { db, clock, receiptVerifier } = context;
   if (!receiptVerifier) return;
 
+  const deadline = clock.now() + MAX_RUN_DURATION_MS;
   const dueEntitlements = await db
     .selectFrom('entitlements')
     .selectAll()
@@ -52,11 +62,10 @@ export async function refreshEntitlements(context: ServerContext): Promise<void>
     .execute();
   await pMap(
     dueEntitlements,
-    (entitlement) => refreshEntitlement(context, receiptVerifier, entitlement),
-    {
-      concurrency: CONCURRENT_VERIFICATION_COUNT,
-      stopOnError: false,
+    async (entitlement) => {
+      if (clock.now() < deadline) await refreshEntitlement(context, receiptVerifier, entitlement);
     },
+    { concurrency: CONCURRENT_VERIFICATION_COUNT, stopOnError: false },
   );
 }
 

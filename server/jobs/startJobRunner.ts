@@ -16,7 +16,9 @@ import { SECOND_MS } from '../../core/time/durations';
 import type { ServerContext } from '../context';
 import { createPool } from '../db/database';
 
-const CONCURRENT_JOB_COUNT = 4;
+const CONCURRENT_JOB_COUNT = 6;
+/** Lower runs first, and the default is 0. A trip check must not wait behind a backlog of mail. */
+const SCHEDULED_JOB_PRIORITY = -1;
 const RESTART_DELAY_MS = 2 * SECOND_MS;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' } as const;
 
@@ -33,10 +35,11 @@ interface JobRunner {
   stop(): Promise<void>;
 }
 
-function listCronItems(tasks: TaskDefinition[]): CronItem[] {
+export function listCronItems(tasks: TaskDefinition[]): CronItem[] {
   // A failed tick is not retried, because the next tick repeats its work.
+  const options = { maxAttempts: 1, priority: SCHEDULED_JOB_PRIORITY };
   return tasks.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1, jobKey: name } }] : [],
+    schedule ? [{ task: name, match: schedule, options: { ...options, jobKey: name } }] : [],
   );
 }
 
@@ -65,7 +68,7 @@ async function superviseRunner(
 }
 
 export async function startJobRunner(
-  { settings, log }: ServerContext,
+  { settings, log, isCronEnabled = true }: ServerContext,
   tasks: TaskDefinition[],
 ): Promise<JobRunner> {
   const pool = createPool(settings.databaseUrl, log);
@@ -74,7 +77,7 @@ export async function startJobRunner(
     concurrency: CONCURRENT_JOB_COUNT,
     logger: new Logger(() => (level, message) => log[PINO_LEVELS[level]](message)),
     noHandleSignals: true,
-    parsedCronItems: parseCronItems(listCronItems(tasks)),
+    parsedCronItems: parseCronItems(isCronEnabled ? listCronItems(tasks) : []),
     // Without batching, a job that finishes during a database outage is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(tasks.map((task) => [task.name, task.run])),

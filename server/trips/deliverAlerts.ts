@@ -19,19 +19,28 @@ interface Delivery {
   createdAt: Date;
 }
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 500;
 const SEND_TIMEOUT_MS = 10 * SECOND_MS;
+/** Otherwise a hanging push service makes runs overlap until they occupy every job worker. */
+const MAX_RUN_DURATION_MS = 20 * SECOND_MS;
 /** A delivery that failed, or whose server died, is due again at the next minute's run. */
 const LEASE_MS = 45 * SECOND_MS;
 /** An older alert would describe conditions that have since changed. */
 const MAX_ALERT_AGE_MS = 3 * HOUR_MS;
 
-/** Leases the next deliveries that were due at `dueAt`, and returns them oldest first. */
+/**
+ * Leases the next deliveries that were due at `dueAt`, and returns them oldest first. A delivery
+ * waits for its device's earlier ones, so that a retried Caution never arrives after a No-go.
+ */
 async function leaseDeliveries({ db, clock }: ServerContext, dueAt: Instant): Promise<Delivery[]> {
   const { rows } = await sql<Delivery>`
     with due as (
-      select id from alert_deliveries
-      where next_attempt_at <= ${new Date(dueAt)}
+      select id from alert_deliveries deliveries
+      where next_attempt_at <= ${new Date(dueAt)} and not exists (
+        select from alert_deliveries earlier
+        where earlier.token_hash = deliveries.token_hash and earlier.id < deliveries.id
+          and earlier.next_attempt_at > ${new Date(dueAt)}
+      )
       order by id limit ${BATCH_SIZE}
       for update skip locked
     ), leased as (
@@ -88,12 +97,19 @@ async function sendBatch(context: ServerContext, deliveries: Delivery[]): Promis
   );
 }
 
-/** Attempts every due delivery once. Delivery is at least once: a crash can repeat a push. */
+/**
+ * Attempts each due delivery once, and never rejects: what is not sent stays for the next run.
+ * Delivery is at least once, because a crash can repeat a push.
+ */
 export async function deliverAlerts(context: ServerContext): Promise<void> {
   const startedAt = context.clock.now();
-  let batch = await leaseDeliveries(context, startedAt);
-  while (batch.length > 0) {
-    await sendBatch(context, batch);
-    batch = await leaseDeliveries(context, startedAt);
+  try {
+    while (context.clock.now() - startedAt < MAX_RUN_DURATION_MS) {
+      const batch = await leaseDeliveries(context, startedAt);
+      if (batch.length === 0) return;
+      await sendBatch(context, batch);
+    }
+  } catch (error) {
+    context.log.error({ err: error }, 'alert delivery failed');
   }
 }

@@ -9,9 +9,11 @@ const MAX_CACHE_AGE_MS = 5 * MINUTE_MS;
 export async function loadTripConditions(
   context: ServerContext,
   launch: LaunchPoint,
+  timeoutMs?: number,
 ): Promise<Conditions> {
   const { conditions } = await context.conditions.loadConditions(launch, {
     maxAgeMs: MAX_CACHE_AGE_MS,
+    timeoutMs,
   });
   return conditions;
 }

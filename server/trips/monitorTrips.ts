@@ -1,4 +1,5 @@
 import pMap from 'p-map';
+import PQueue from 'p-queue';
 
 import { type ActiveTrip, listActiveTrips, saveTripUpdates, type TripUpdate } from './activeTrips';
 import { deliverAlerts } from './deliverAlerts';
@@ -9,7 +10,7 @@ import { composeTripNotification } from '../../core/report/composeTripNotificati
 import { requireDefined } from '../../core/requireDefined';
 import type { Conditions } from '../../core/schemas/conditions';
 import type { Instant } from '../../core/schemas/primitives';
-import { MINUTE_MS } from '../../core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '../../core/time/durations';
 import { checkTrip } from '../../core/trips/checkTrip';
 import { convertBoatRow } from '../boats/boatRow';
 import type { ServerContext } from '../context';
@@ -19,7 +20,9 @@ import { requireLaunch } from '../launches/requireLaunch';
 export const TRIP_TASK_NAME = 'monitor_trips';
 /** The task runs each minute, so a trip is due at the fifth run despite scheduling jitter. */
 const CHECK_DUE_AGE_MS = 4.5 * MINUTE_MS;
-const CONCURRENT_LAUNCH_COUNT = 6;
+const CONCURRENT_LAUNCH_COUNT = 12;
+/** Outlasts a provider request: a slow answer would otherwise go unused until the next check. */
+const PROVIDER_TIMEOUT_MS = 12 * SECOND_MS;
 
 function buildTripUpdate(trip: ActiveTrip, conditions: Conditions, now: Instant): TripUpdate {
   const boat = convertBoatRow(requireDefined(trip.boat, `boat of trip ${trip.id}`));
@@ -39,7 +42,8 @@ async function checkLaunchTrips(
   trips: ActiveTrip[],
 ): Promise<void> {
   try {
-    const conditions = await loadTripConditions(context, requireLaunch(context.catalog, launchId));
+    const launch = requireLaunch(context.catalog, launchId);
+    const conditions = await loadTripConditions(context, launch, PROVIDER_TIMEOUT_MS);
     const now = context.clock.now();
     const updates = trips.map((trip) => buildTripUpdate(trip, conditions, now));
     await saveTripUpdates(context.db, updates, now);
@@ -48,25 +52,36 @@ async function checkLaunchTrips(
   }
 }
 
-/** Checks all due trips and sends all unsent alerts, including any that a failed run left. */
-export async function monitorTrips(context: ServerContext): Promise<void> {
-  const trips = await stopIneligibleTrips(context, await listActiveTrips(context.db));
-
-  const dueBefore = context.clock.now() - CHECK_DUE_AGE_MS;
-  const dueTripsByLaunchId = new Map<string, ActiveTrip[]>();
+function groupDueTripsByLaunchId(trips: ActiveTrip[], now: Instant): Map<string, ActiveTrip[]> {
+  const groups = new Map<string, ActiveTrip[]>();
   for (const trip of trips) {
-    if (trip.last_check_at.getTime() <= dueBefore)
-      appendToGroup(dueTripsByLaunchId, trip.launch_id, trip);
+    const isDue = now - trip.last_check_at.getTime() >= CHECK_DUE_AGE_MS;
+    if (isDue) appendToGroup(groups, trip.launch_id, trip);
   }
-  await pMap(
-    dueTripsByLaunchId,
-    ([launchId, dueTrips]) => checkLaunchTrips(context, launchId, dueTrips),
-    {
-      concurrency: CONCURRENT_LAUNCH_COUNT,
-    },
-  );
+  return groups;
+}
 
-  await deliverAlerts(context);
+/**
+ * Checks all due trips and sends all unsent alerts, including any that a failed run left. Delivery
+ * runs concurrently with the checks, so a slow launch and a slow push never delay each other.
+ */
+export async function monitorTrips(context: ServerContext): Promise<void> {
+  const deliveryQueue = new PQueue({ concurrency: 1 });
+  function scheduleDelivery(): void {
+    if (deliveryQueue.size === 0) void deliveryQueue.add(() => deliverAlerts(context));
+  }
+
+  const trips = await stopIneligibleTrips(context, await listActiveTrips(context.db));
+  scheduleDelivery();
+  await pMap(
+    groupDueTripsByLaunchId(trips, context.clock.now()),
+    async ([launchId, dueTrips]) => {
+      await checkLaunchTrips(context, launchId, dueTrips);
+      scheduleDelivery();
+    },
+    { concurrency: CONCURRENT_LAUNCH_COUNT },
+  );
+  await deliveryQueue.onIdle();
 }
 
 export function createTripTask(context: ServerContext): TaskDefinition {

@@ -44,6 +44,7 @@ export async function startServerInstance(
   const settings = parseSettings({ ...services.environment, ...environment });
   const { app, context } = await createServer({
     ...services.dependencies,
+    isCronEnabled: false,
     ...dependencies,
     settings,
   });

@@ -1,6 +1,6 @@
-import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { DAY_MS, HOUR_MS } from '../../../core/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../core/time/durations';
 import { refreshEntitlements } from '../../../server/billing/refreshEntitlements';
 import { LAUNCH_ID, signUpSubscriber } from '../../support/subscribers';
 import { startServerInstance, startTestServer } from '../../support/testServer';
@@ -147,6 +147,31 @@ describe('a subscription', () => {
     server.store.setOutage(false);
     await refreshAfter(HOUR_MS);
     expect(await getIsPro(user)).toBe(false);
+  });
+
+  test('survives a lapse check that began before the user resubscribed', async () => {
+    const user = await signUpSubscriber(server);
+    server.clock.advanceTime(30 * DAY_MS);
+    async function verifyReceipt(receipt) {
+      if (receipt === user.receipt) {
+        server.store.renewPurchase(receipt, 'monthly');
+        await user.client.put('/account/subscription', { receipt });
+      }
+      return null;
+    }
+    await refreshEntitlements({ ...server.context, receiptVerifier: { verifyReceipt } });
+    expect(await getIsPro(user)).toBe(true);
+  });
+
+  test('is left to the next run when the store has used up the time of this one', async () => {
+    await Promise.all(Array.from({ length: 5 }, () => signUpSubscriber(server)));
+    server.clock.advanceTime(DAY_MS);
+    const verifyReceipt = vi.fn((receipt) => {
+      server.clock.advanceTime(MINUTE_MS);
+      return server.store.verifyReceipt(receipt);
+    });
+    await refreshEntitlements({ ...server.context, receiptVerifier: { verifyReceipt } });
+    expect(verifyReceipt.mock.calls.length).toBeLessThan(5);
   });
 
   test('keeps saved routes across a lapse', async () => {

@@ -1,9 +1,13 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { setTimeout } from 'node:timers/promises';
+
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { setUpTripServer } from './setUpTripServer';
-import { MINUTE_MS } from '../../../core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '../../../core/time/durations';
+import { deliverAlerts } from '../../../server/trips/deliverAlerts';
 import { monitorTrips } from '../../../server/trips/monitorTrips';
 import { LAUNCH_ID } from '../../support/subscribers';
+import { startTcpProxy } from '../../support/tcpProxy';
 import { startServerInstance } from '../../support/testServer';
 
 const { server, startUserTrip, runTaskAfter } = await setUpTripServer();
@@ -72,6 +76,24 @@ describe('a warning', () => {
     ]);
   });
 
+  test('pushes at the same check when the provider answers too slowly for a route', async () => {
+    const proxy = await startTcpProxy(server.noaa.environment.NWS_URL);
+    onTestFinished(proxy.close);
+    const slowServer = await startServerInstance(server, { environment: { NWS_URL: proxy.url } });
+    onTestFinished(() => slowServer.close());
+    const user = await startUserTrip();
+    server.noaa.issueAlert({ event: 'Special Marine Warning' });
+    server.clock.advanceTime(5 * MINUTE_MS);
+
+    proxy.setPaused(true);
+    const run = monitorTrips(slowServer.context);
+    await setTimeout(4 * SECOND_MS);
+    proxy.setPaused(false);
+    await run;
+
+    expect(user.listPushes()).toHaveLength(1);
+  });
+
   test('does not push when it was in force at the start', async () => {
     server.noaa.issueAlert({ event: 'Small Craft Advisory' });
     const user = await startUserTrip();
@@ -98,6 +120,60 @@ describe('delivery', () => {
     server.push.setOutage(false);
     await runTaskAfter(1);
     expect(user.listPushTitles()).toEqual([CAUTION_TITLE, 'Now No-go on the ocean']);
+  });
+
+  test('holds an alert until the retry of an earlier one', async () => {
+    const user = await startUserTrip();
+    server.push.setOutage(true);
+    await checkWithWinds(18);
+    await runTaskAfter(4.4);
+    server.push.setOutage(false);
+    server.noaa.setWeather({ windKt: 26 });
+    await runTaskAfter(0.6);
+    await runTaskAfter(1);
+    expect(user.listPushTitles()).toEqual([CAUTION_TITLE, 'Now No-go on the ocean']);
+  });
+
+  test('does not wait for the check of another launch', async () => {
+    const user = await startUserTrip();
+    await startUserTrip({ launchId: 'md-truxtun-park' });
+    server.noaa.setWeather({ windKt: 18 });
+    server.clock.advanceTime(5 * MINUTE_MS);
+    const { conditions } = server.context;
+    let resumeOtherLaunch;
+    const resumed = new Promise((resolve) => (resumeOtherLaunch = resolve));
+    async function loadConditions(launch, options) {
+      if (launch.id !== LAUNCH_ID) await resumed;
+      return conditions.loadConditions(launch, options);
+    }
+
+    const run = monitorTrips({ ...server.context, conditions: { ...conditions, loadConditions } });
+    onTestFinished(() => {
+      resumeOtherLaunch();
+      return run;
+    });
+
+    await expect.poll(user.listPushTitles, { timeout: 10_000 }).toEqual([CAUTION_TITLE]);
+  });
+
+  test('leaves a backlog to the next run when the push service hangs', async () => {
+    const { db } = server.context;
+    await startUserTrip();
+    server.push.setOutage(true);
+    await checkWithWinds(18);
+    const delivery = await db
+      .selectFrom('alert_deliveries')
+      .select(['alert_id', 'token_hash', 'next_attempt_at'])
+      .executeTakeFirstOrThrow();
+    await db.insertInto('alert_deliveries').values(new Array(1000).fill(delivery)).execute();
+    server.clock.advanceTime(MINUTE_MS);
+    const sendPush = vi
+      .fn(async () => {})
+      .mockImplementationOnce(async () => server.clock.advanceTime(MINUTE_MS));
+
+    await deliverAlerts({ ...server.context, pushSender: { sendPush } });
+
+    expect(sendPush).toHaveBeenCalledTimes(500);
   });
 
   test('skips a device that has signed out', async () => {
