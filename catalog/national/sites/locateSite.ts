@@ -26,6 +26,8 @@ const COAST_DISTANCE_KM = { namedWater: 3, unknownWater: 1 };
 const MAX_COASTAL_LAKE_DISTANCE_KM = 3;
 const TIDAL_RADIUS_KM = 3;
 const SAME_NAME_RADIUS_KM = 10;
+/** How much farther than the nearest zone the sea can be and still be where a creek leads. */
+const AMBIGUOUS_OUTLET_TOLERANCE_KM = 6;
 
 export interface CoastalSite extends Site {
   /** The zone that the site's water leads to, the nearest zone and any about as near. */
@@ -99,11 +101,26 @@ function isCoastal(site: CoastalSite, zoneDistanceKm: number, context: LinkConte
   );
 }
 
+/** A creek too narrow for the shoreline data could lead to either side of a peninsula. */
+function addNearbySeaZone(site: CoastalSite, zones: LinkContext['zones']): CoastalSite {
+  const isSea = ({ region }: RegionMatch<ZoneWater>): boolean => region.type === 'nearshore';
+  const isOnNamedZone = site.zoneMatches.some(({ region }) =>
+    site.waterNames.some((waterName) => mentionsWater(region.waterName, waterName)),
+  );
+  if (isOnNamedZone || site.zoneMatches.some(isSea)) return site;
+
+  const seaMatch = zones
+    .findNearest(site, MAX_ZONE_DISTANCE_KM, AMBIGUOUS_OUTLET_TOLERANCE_KM)
+    .find(isSea);
+  return seaMatch ? { ...site, zoneMatches: [...site.zoneMatches, seaMatch] } : site;
+}
+
 /** The nearest zone can be across a peninsula from the one that the site's water leads to. */
 function addConnectedZones(site: CoastalSite, { zones, shoreline }: LinkContext): CoastalSite {
   const isBesideZone = site.zoneMatches.some(({ distanceKm }) => distanceKm <= ZONE_TOLERANCE_KM);
-  const entrance = isBesideZone ? undefined : findZoneEntrance(site, zones, shoreline);
-  if (!entrance) return site;
+  if (isBesideZone) return site;
+  const entrance = findZoneEntrance(site, zones, shoreline);
+  if (!entrance) return addNearbySeaZone(site, zones);
   const connectedMatches = zones
     .findContaining(entrance)
     .filter((zone) => site.zoneMatches.every(({ region }) => region.waterName !== zone.waterName))

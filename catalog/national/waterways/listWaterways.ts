@@ -22,6 +22,17 @@ function listOpenWaters(site: CoastalSite, findOpenWater: FindOpenWater): OpenWa
   );
 }
 
+/** Inside water takes the warnings of every zone that it may lead to. */
+function addZones(home: Waterway, openWaterways: Waterway[]): Waterway {
+  const zoneIds = new Set(openWaterways.flatMap(({ marineZones }) => marineZones));
+  const addedIds = [...zoneIds].filter((zoneId) => !home.marineZones.includes(zoneId));
+  return {
+    ...home,
+    id: [home.id, ...addedIds].join('-').toLowerCase(),
+    marineZones: [...home.marineZones, ...addedIds],
+  };
+}
+
 /** Returns the waterways of `site`, home first, or none if its zones have no forecast point. */
 export function listWaterways(
   site: CoastalSite,
@@ -43,5 +54,5 @@ export function listWaterways(
   const isDistinct =
     home &&
     !openWaterways.some(({ name }) => mentionsWater(name.replace(/, off .*/, ''), home.name));
-  return isDistinct ? [home, ...openWaterways] : openWaterways;
+  return isDistinct ? [addZones(home, openWaterways), ...openWaterways] : openWaterways;
 }

@@ -90,6 +90,14 @@ describe.skipIf(!sourcesDirectory)("the national catalog from the publishers' fi
     expect(waterways.find(({ type }) => type === 'nearshore').point.lon).toBeGreaterThan(-80.65);
   });
 
+  it("gives Town Cove the Atlantic's warnings, although Cape Cod Bay is nearer", () => {
+    const homeZoneIds = addedLaunches
+      .filter(({ town, waterways }) => town === 'Orleans' && waterways[0].name === 'Town Cove')
+      .map(({ marineZone }) => marineZone);
+
+    expect(new Set(homeZoneIds)).toEqual(new Set(['ANZ254']));
+  });
+
   it('has each station that a launch uses', () => {
     expect(
       addedLaunches.flatMap(({ buoyIds }) => buoyIds).filter((id) => !index.stationsById.has(id)),
