@@ -16,7 +16,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const favoriteSchema = z.object({
+const favoriteSchema = z.object({
   launchId: catalogIdSchema,
   /** The name at the time of saving, which outlives the catalog entry. */
   launchName: z.string(),

@@ -55,7 +55,7 @@ const waterwayConditionsSchema = z.object({
 });
 export type WaterwayConditions = z.infer<typeof waterwayConditionsSchema>;
 
-export const warningSchema = z.object({
+const warningSchema = z.object({
   /** Unique within one response. */
   id: z.string(),
   /** Identifies the hazard: equal across zones and re-issues of the same event. */

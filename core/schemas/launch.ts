@@ -5,7 +5,7 @@ import { catalogIdSchema, coordinatesSchema } from './primitives';
 export const launchKindSchema = z.enum(['ramp', 'marina']);
 export type LaunchKind = z.infer<typeof launchKindSchema>;
 
-export const waterwayTypeSchema = z.enum(['river', 'icw', 'bay', 'nearshore']);
+const waterwayTypeSchema = z.enum(['river', 'icw', 'bay', 'nearshore']);
 export type WaterwayType = z.infer<typeof waterwayTypeSchema>;
 
 export const marineZoneIdSchema = z.string().regex(/^[A-Z]{2}Z\d{3}$/);

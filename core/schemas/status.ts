@@ -59,4 +59,3 @@ export const outlookResponseSchema = z.object({
   /** As in `statusResponseSchema`, with the forecast and calendar extended to seven days. */
   conditions: conditionsSchema,
 });
-export type OutlookResponse = z.infer<typeof outlookResponseSchema>;

@@ -110,11 +110,12 @@ export function assessCurrent(request: AssessmentRequest, waterway: Waterway): C
     ({ factor, observedAt }) => isStale(observedAt, now) && !getForecastReading(data, factor, now),
   );
   return {
-    ...assessment,
     observedAt: isForecastOnly
       ? conditions.checkedAt
       : Math.min(...observed.map(({ observedAt }) => observedAt)),
     isForecastOnly,
     isStale: hasRefreshFailed || isStale(conditions.checkedAt, now) || hasStaleReading,
+    // Last, because adding properties after a spread is slow.
+    ...assessment,
   };
 }

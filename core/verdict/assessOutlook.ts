@@ -15,7 +15,7 @@ import { findLocalDay, getLocalDate } from '../time/calendar';
 
 const OUTLOOK_DAY_COUNT = 7;
 
-export interface WaterwayOutlook extends DayAssessment {
+interface WaterwayOutlook extends DayAssessment {
   waterway: Waterway;
   /** The assessment of the worst of `hours`. */
   worst: Assessment;

@@ -30,7 +30,8 @@ export interface WaterwayData extends WaterwayConditions {
 
 export function getWaterwayData(conditions: Conditions, waterway: Waterway): WaterwayData {
   const data = conditions.waterways.find(({ waterwayId }) => waterwayId === waterway.id);
-  return { ...requireDefined(data, `conditions of waterway ${waterway.id}`), waterway };
+  // The spread comes last, because adding properties after one is slow.
+  return { waterway, ...requireDefined(data, `conditions of waterway ${waterway.id}`) };
 }
 
 export function getForecastValue(
@@ -112,6 +113,7 @@ export function listSelectedReadings(
 ): Reading[] {
   // The selection changes only when the forecast hour or an observation's age class changes.
   const ageTransitions = data.observations[FIELD_BY_FACTOR[factor]]
+    .filter(({ observedAt }) => isStale(observedAt, now))
     .flatMap(({ observedAt }) => listAgeTransitions(observedAt))
     .filter((time) => time > checkedAt && time <= now);
   return [...listHourStarts(checkedAt, now), ...ageTransitions]
