@@ -11,14 +11,16 @@ export type PushProblem = 'unavailable' | 'denied' | 'unregistered';
 interface PushState {
   /** The push token that the server holds for this session. */
   registeredToken: string | null;
+  /** Set before the first registration, since the server can store a token without replying. */
+  hasSentToken: boolean;
   problem: PushProblem | null;
 }
 
 export const usePushStore = createPersistedStore<PushState>({
   name: 'push',
   version: 1,
-  schema: z.object({ registeredToken: z.string().nullable() }),
-  initialState: { registeredToken: null, problem: null },
+  schema: z.object({ registeredToken: z.string().nullable(), hasSentToken: z.boolean() }),
+  initialState: { registeredToken: null, hasSentToken: false, problem: null },
 });
 registerUserStore(usePushStore);
 
@@ -29,6 +31,7 @@ async function registerDevice(): Promise<PushProblem | null> {
   if (token === null) return 'denied';
 
   if (token !== usePushStore.getState().registeredToken) {
+    usePushStore.setState({ hasSentToken: true });
     await registerPushToken(token);
     usePushStore.setState({ registeredToken: token });
   }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { clearSubscription, setAccount, useAccountStore } from './accountStore';
 import { resolveConfirmation } from './confirmationStore';
 import { createPersistedStore } from './createPersistedStore';
+import { usePushStore } from './pushStore';
 import { clearUserData, registerUserStore } from './userData';
 import type { Session } from '../../core/schemas/auth';
 import * as accountApi from '../services/api/accountApi';
@@ -62,7 +63,10 @@ export function selectAppFlow({ token, isVisitor, onboardingStep }: SessionState
 export async function startSession({ token }: Session): Promise<void> {
   const account = await accountApi.fetchAccount(token);
   // An emailed link can be opened while another session is active.
-  if (selectIsSignedIn(useSessionStore.getState())) signOut();
+  if (selectIsSignedIn(useSessionStore.getState())) {
+    await revokeCurrentSession();
+    clearUserData();
+  }
 
   setAccount(account);
   useSessionStore.setState(({ isVisitor }) => ({
@@ -90,9 +94,22 @@ export function acknowledgeNotice(): void {
   useSessionStore.setState({ hasAcknowledgedNotice: true });
 }
 
-/** Clears the device without waiting for the server, so that it also works offline. */
-export function signOut(): void {
-  revokeSession().catch(() => undefined);
+/**
+ * Waits for the server only if the session may have a push token, whose alerts would otherwise
+ * reach the device's next user. Any other session is harmless once its token is erased.
+ */
+async function revokeCurrentSession(): Promise<void> {
+  const { token } = useSessionStore.getState();
+  if (token === null) return;
+
+  const revocation = revokeSession(token);
+  if (usePushStore.getState().hasSentToken) await revocation;
+  else revocation.catch(() => undefined);
+}
+
+/** Rejects, and keeps the session, when its push token cannot be revoked. */
+export async function signOut(): Promise<void> {
+  await revokeCurrentSession();
   clearUserData();
 }
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
-import { fillField, pressButton, pressElement, pressTestId } from './support/actions';
+import { fillField, pressButton, pressElement, pressTestId, signOut } from './support/actions';
 import { api } from './support/api';
 import { advanceTime, readStorageEntries, resumeApp, setConnected } from './support/device';
 import { renderApp, restartApp } from './support/renderApp';
@@ -16,11 +16,6 @@ async function renderAccount() {
   await renderApp({ account: { email: EMAIL, boats: [SKIFF], favoriteIds: ['fl-vilano-ramp'] } });
   await pressTestId('tab.Account');
   return api.state.accountsByEmail.get(EMAIL)!;
-}
-
-async function signOut() {
-  await pressTestId('account.signOut');
-  await pressTestId('confirmation.confirm');
 }
 
 async function deleteAccount(confirmation = 'DELETE') {
@@ -57,7 +52,7 @@ describe('the end of a session', () => {
     expect(api.state.sessionsByToken.size).toBe(0);
   });
 
-  it('signs out offline', async () => {
+  it('signs out offline without a push token', async () => {
     await renderAccount();
     api.setFault('offline');
     await signOut();
@@ -68,7 +63,6 @@ describe('the end of a session', () => {
     await renderAccount();
     const resumeResponses = api.pauseResponses();
     await restartApp();
-    await pressTestId('tab.Account');
     await signOut();
     resumeResponses();
     await advanceTime(0);

@@ -20,6 +20,8 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'Your boats and launches stay in your account and are removed from this device.',
+    failed:
+      "You're still signed in. We need a connection to stop your trip alerts from coming to this device.",
   },
   delete: {
     title: 'Delete account',

@@ -35,6 +35,12 @@ export function confirmPasswordReset(proof: EmailProof, password: string): Promi
   return requestSession('/auth/password-reset/confirm', { proof, password });
 }
 
-export async function revokeSession(): Promise<void> {
-  await sendRequest({ method: 'POST', url: '/auth/sign-out' });
+/** Also resolves for a session that has already ended. */
+export async function revokeSession(token: string): Promise<void> {
+  await sendRequest({
+    method: 'POST',
+    url: '/auth/sign-out',
+    token,
+    validateStatus: (status) => status === 204 || status === 401,
+  });
 }

@@ -20,3 +20,9 @@ export async function fillField(label: string, text: string) {
   await userEvent.paste(screen.getByLabelText(label), text);
   await advanceTime(0);
 }
+
+export async function signOut() {
+  await pressTestId('tab.Account');
+  await pressTestId('account.signOut');
+  await pressTestId('confirmation.confirm');
+}
