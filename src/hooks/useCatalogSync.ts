@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useResumeOrReconnect } from './useResumeOrReconnect';
 import { syncCatalog } from '../store/catalogStore';
 
-/** Leaves the network and the JavaScript thread to Today's first paint and refresh. */
+/** Keeps the sync from delaying Today's first paint and refresh. */
 const STARTUP_SYNC_DELAY_MS = 3_000;
 
 /** With inline requires, this indirection keeps the catalog's modules out of the first render. */

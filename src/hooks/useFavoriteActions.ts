@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { type Favorite, MAX_FAVORITE_COUNT } from '../../core/schemas/account';
 import { translate } from '../i18n/translate';
-import { toApiError } from '../services/api/ApiError';
+import { isSessionEndedError, toApiError } from '../services/api/ApiError';
 import {
   removeFavorite,
   saveFavorite,
@@ -32,13 +32,12 @@ async function reportFailure(
     await request;
     return true;
   } catch (error) {
-    const { code, status, message } = toApiError(error);
+    const apiError = toApiError(error);
     const reason =
-      code === 'favorite_limit'
+      apiError.code === 'favorite_limit'
         ? translate('favorites.limit', { limit: MAX_FAVORITE_COUNT })
-        : message;
-    const hasSessionEnded = code === 'session_changed' || status === 401;
-    if (!hasSessionEnded) showToast(translate(messageKey, { reason }), 'error');
+        : apiError.message;
+    if (!isSessionEndedError(apiError)) showToast(translate(messageKey, { reason }), 'error');
     return false;
   }
 }

@@ -10,7 +10,7 @@ import { isStale } from '../../core/verdict/age';
 import type { ConditionsScope } from '../services/api/conditionsApi';
 import { selectActiveBoat, useAccountStore } from '../store/accountStore';
 import { getElapsedMs, useClockStore } from '../store/clockStore';
-import { useConditionsStore } from '../store/conditionsStore';
+import { findCacheEntry, useConditionsStore } from '../store/conditionsStore';
 
 /** A launch's cached conditions at the current time, independent of any boat. */
 export interface ConditionsSnapshot {
@@ -50,9 +50,7 @@ function useSnapshot(
   hasRefreshFailed: boolean,
 ): ConditionsSnapshot | null {
   const uses24HourClock = use24HourClock();
-  const entry = useConditionsStore(({ entries }) =>
-    entries.find((cached) => cached.scope === scope && cached.conditions.launch.id === launchId),
-  );
+  const entry = useConditionsStore(({ entries }) => findCacheEntry(entries, launchId, scope));
   const elapsedMs = useClockStore((clock) =>
     entry ? getElapsedMs(entry.requestedAt, clock) : null,
   );

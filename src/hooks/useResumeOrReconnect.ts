@@ -2,6 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { isOfflineState } from '../services/connectivity';
+
 /** Calls `callback` when the app returns to the foreground or the device regains a connection. */
 export function useResumeOrReconnect(callback: () => unknown): void {
   useEffect(() => {
@@ -11,7 +13,7 @@ export function useResumeOrReconnect(callback: () => unknown): void {
 
     let wasOffline = false;
     const unsubscribeFromNetInfo = NetInfo.addEventListener((state) => {
-      const isOffline = state.isConnected === false || state.isInternetReachable === false;
+      const isOffline = isOfflineState(state);
       if (wasOffline && !isOffline) callback();
       wasOffline = isOffline;
     });

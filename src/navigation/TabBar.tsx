@@ -30,8 +30,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     if (!event.defaultPrevented) navigation.navigate(name);
   }
 
+  const safeAreaPadding = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, safeAreaPadding]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as TabName;

@@ -1,10 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import { APP_LINK_PREFIX, EMAIL_LINK_PATHS } from '../../core/schemas/auth';
 import type { RootStackParamList } from '../routes';
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
   prefixes: [APP_LINK_PREFIX],
+  // The default has a 150 ms timeout, which drops the link on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     screens: {
       Welcome: 'welcome',

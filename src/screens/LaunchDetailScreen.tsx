@@ -8,9 +8,9 @@ import { LaunchTabBar } from '../features/launch/LaunchTabBar';
 import { LaunchTabContent } from '../features/launch/LaunchTabContent';
 import { parseLaunchTab } from '../features/launch/launchTabs';
 import { describeLaunch } from '../features/launch/launchText';
+import { useLaunchSummary } from '../features/launch/useLaunchSummary';
 import { LockedFeature } from '../features/subscription/LockedFeature';
 import { TripBannerLayout } from '../features/trip/TripBannerLayout';
-import { useCatalog } from '../hooks/useCatalog';
 import { useGoBack } from '../hooks/useGoBack';
 import { useLaunchConditions } from '../hooks/useLaunchConditions';
 import type { LaunchTab, RootScreenProps } from '../routes';
@@ -26,11 +26,10 @@ export function LaunchDetailScreen({
   const isSubscriber = useAccountStore(selectIsSubscriber);
   const isLocked = tab !== 'today' && !isSubscriber;
   const goBack = useGoBack();
-  const catalog = useCatalog();
   const scope = tab === 'outlook' && isSubscriber ? 'outlook' : 'status';
   const launchConditions = useLaunchConditions(launchId, scope);
   const { snapshot, boatReport } = launchConditions;
-  const launch = snapshot?.conditions.launch ?? catalog?.launchesById.get(launchId);
+  const launch = useLaunchSummary(launchId, snapshot);
 
   function selectTab(nextTab: LaunchTab): void {
     navigation.setParams({ tab: nextTab });

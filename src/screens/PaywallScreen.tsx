@@ -11,7 +11,6 @@ import { translate } from '../i18n/translate';
 import { getAdapters } from '../services/adapters';
 import type { Billing } from '../services/billing';
 import { selectIsSubscriber, useAccountStore } from '../store/accountStore';
-import { useIsLargeText } from '../theme/useIsLargeText';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -52,21 +51,18 @@ function PaywallLayout({
   footer?: ReactNode;
 }): ReactElement {
   const goBack = useGoBack();
-  // With enlarged text, a pinned footer would leave no room for the plans.
-  const isLargeText = useIsLargeText();
   return (
     <Screen
       title={translate('paywall.title')}
       onBack={goBack}
       width="narrow"
-      footer={!isLargeText && footer}
+      footer={footer}
       testID="paywall.screen"
     >
       <PaywallHero />
       <Text variant="emptyTitle">{translate('paywall.heading')}</Text>
       <FeatureList />
       {children}
-      {isLargeText && footer}
       <Text variant="caption" color="muted" align="center">
         {translate('paywall.freeNote')}
       </Text>

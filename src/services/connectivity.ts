@@ -1,4 +1,8 @@
-import { configure, fetch as fetchNetworkState } from '@react-native-community/netinfo';
+import {
+  configure,
+  fetch as fetchNetworkState,
+  type NetInfoState,
+} from '@react-native-community/netinfo';
 
 /** Points NetInfo's reachability probe at our API. Its default is a third party's server. */
 export function configureConnectivity(apiUrl: string): void {
@@ -8,4 +12,9 @@ export function configureConnectivity(apiUrl: string): void {
   });
   // Until NetInfo has a state, each new listener would send its own probe.
   void fetchNetworkState();
+}
+
+/** Includes a connection that carries no data, as at the edge of cellular coverage. */
+export function isOfflineState({ isConnected, isInternetReachable }: NetInfoState): boolean {
+  return isConnected === false || isInternetReachable === false;
 }

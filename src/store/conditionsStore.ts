@@ -75,14 +75,30 @@ function isFavoriteStatus({ conditions, scope }: CacheEntry): boolean {
   return scope === 'status' && favorites.some(({ launchId }) => launchId === conditions.launch.id);
 }
 
+/** An outlook holds everything that a status does, so the newer of the two serves as the status. */
+export function findCacheEntry(
+  entries: readonly CacheEntry[],
+  launchId: string,
+  scope: ConditionsScope,
+): CacheEntry | undefined {
+  return entries.find(
+    (entry) =>
+      entry.conditions.launch.id === launchId && (scope === 'status' || entry.scope === scope),
+  );
+}
+
+/** An entry that lacks one of `newEntry`'s warnings could show a Go that is known to be wrong. */
+function isSuperseded({ conditions, scope }: CacheEntry, newEntry: CacheEntry): boolean {
+  if (conditions.launch.id !== newEntry.conditions.launch.id) return false;
+  const knownIds = conditions.warnings.map(({ id }) => id);
+  const hasNewWarning = newEntry.conditions.warnings.some(({ id }) => !knownIds.includes(id));
+  return scope === newEntry.scope || hasNewWarning;
+}
+
 /** When the cache is full, evicts the oldest entry that is not a favorite's status, else the oldest. */
 function addCacheEntry(newEntry: CacheEntry): void {
-  const otherEntries = useConditionsStore
-    .getState()
-    .entries.filter(
-      ({ conditions, scope }) =>
-        scope !== newEntry.scope || conditions.launch.id !== newEntry.conditions.launch.id,
-    );
+  const { entries } = useConditionsStore.getState();
+  const otherEntries = entries.filter((entry) => !isSuperseded(entry, newEntry));
   const evictedEntry =
     otherEntries.length < MAX_CACHED_LAUNCH_COUNT
       ? undefined

@@ -17,7 +17,7 @@ export const useRouteStore = createPersistedStore<RouteState>({
 });
 registerUserStore(useRouteStore);
 
-/** Never rejects. Discards a response that a save or a deletion has overtaken. */
+/** Never rejects. Discards a response that predates a save or a deletion. */
 export async function refreshRoutes(): Promise<void> {
   const initialRoutes = useRouteStore.getState().routes;
   const fetchedRoutes = await routeApi.fetchRoutes().catch(() => null);

@@ -5,7 +5,7 @@ import type { Billing, Receipt } from '../services/billing';
 
 export type SubscriptionOutcome =
   | { kind: 'subscribed' | 'canceled' | 'failed' | 'restoreFailed' | 'nothingToRestore' }
-  /** The server gave no ruling on the receipt. `syncEntitlement` sends it again. */
+  /** The server neither accepted nor rejected the receipt. `syncEntitlement` sends it again. */
   | { kind: 'unverified' }
   | { kind: 'rejected'; message: string };
 

@@ -5,7 +5,7 @@ import { clockReadingSchema, updateClock } from './clockStore';
 import { refreshConditions } from './conditionsStore';
 import { createPersistedStore } from './createPersistedStore';
 import { enablePush } from './pushStore';
-import { addTripAlert } from './tripAlertStore';
+import { addTripAlert, type TripAlert } from './tripAlertStore';
 import { registerUserStore } from './userData';
 import { instantSchema } from '../../core/schemas/primitives';
 import { type TripInput, tripSchema } from '../../core/schemas/trip';
@@ -34,7 +34,7 @@ export const useTripStore = createPersistedStore<TripState>({
 });
 registerUserStore(useTripStore);
 
-/** Lets `refreshTrip` discard a response that a write or a later request has overtaken. */
+/** Lets `refreshTrip` discard a response that predates a write or a later request. */
 let revision = 0;
 
 function setSnapshot(snapshot: TripSnapshot | null): void {
@@ -42,22 +42,23 @@ function setSnapshot(snapshot: TripSnapshot | null): void {
   useTripStore.setState({ snapshot, hasRefreshFailed: false });
 }
 
+function showAlert(alert: TripAlert, launchId: string): void {
+  addTripAlert(alert);
+  // The launch's cards must not present a Go that the alert contradicts as current.
+  void refreshConditions(launchId);
+}
+
 function applySnapshot(snapshot: TripSnapshot): void {
   const { launchId, lastAlert, state } = snapshot.trip;
   const previousAlertId = useTripStore.getState().snapshot?.trip.lastAlert?.id;
   setSnapshot(snapshot);
-  if (lastAlert && lastAlert.id !== previousAlertId) {
-    addTripAlert(lastAlert);
-    // The launch's cards must not keep a Go that the alert contradicts.
-    void refreshConditions(launchId);
-  }
+  if (lastAlert && lastAlert.id !== previousAlertId) showAlert(lastAlert, launchId);
   // A lapse or a deleted boat may have stopped the trip.
   if (state !== 'active') void refreshAccount();
 }
 
-function isStoredTrip(tripId: string | undefined): boolean {
-  const { snapshot } = useTripStore.getState();
-  return snapshot !== null && snapshot.trip.id === tripId;
+function isStoredTrip(tripId: string): boolean {
+  return useTripStore.getState().snapshot?.trip.id === tripId;
 }
 
 export function selectHasActiveTrip({ snapshot }: TripState): boolean {
@@ -104,8 +105,11 @@ export function dismissStoppedTrip(): void {
   setSnapshot(null);
 }
 
-/** Shows the alert at once, because a push can get through where a request cannot. */
+/** Shows the alert at once, because a push can arrive while the API is unreachable. */
 export function receiveTripPush({ title, body, data }: PushMessage): void {
-  if (data.alertId && isStoredTrip(data.tripId)) addTripAlert({ id: data.alertId, title, body });
+  const trip = useTripStore.getState().snapshot?.trip;
+  if (data.alertId && trip && trip.id === data.tripId) {
+    showAlert({ id: data.alertId, title, body }, trip.launchId);
+  }
   void refreshTrip();
 }

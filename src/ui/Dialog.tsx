@@ -23,6 +23,8 @@ export function Dialog({ title, message, onDismiss, children, testID }: DialogPr
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      // By default, an iPhone presents a modal in portrait only.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onDismiss}
     >

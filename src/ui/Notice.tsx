@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { useTheme } from '../theme/ThemeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -20,6 +21,8 @@ interface NoticeProps {
   tone?: keyof typeof TONES;
   icon?: IconName;
   action?: ButtonAction;
+  /** Has VoiceOver speak the notice when it appears. Defaults to true for `danger`. */
+  isAnnounced?: boolean;
   testID?: string;
 }
 
@@ -29,14 +32,15 @@ export function Notice({
   tone = 'info',
   icon,
   action,
+  isAnnounced = tone === 'danger',
   testID,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { defaultIcon, color, fill } = TONES[tone];
   return (
-    <View
+    <LiveRegion
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      announcement={isAnnounced ? message : null}
       style={[styles.notice, { backgroundColor: colors[fill] }]}
       testID={testID}
     >
@@ -48,7 +52,7 @@ export function Notice({
         </View>
       </View>
       {action && <Button {...action} variant="outlined" />}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -9,7 +9,7 @@ import { RADIUS, SPACING } from '../theme/tokens';
 interface PillProps {
   label: string;
   onPress: () => void;
-  role?: 'button' | 'radio' | 'tab';
+  role?: 'button' | 'radio';
   isSelected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
@@ -33,7 +33,7 @@ export function Pill({
       role={role}
       aria-label={label}
       aria-checked={role === 'radio' ? isSelected : undefined}
-      aria-selected={role === 'tab' ? isSelected : undefined}
+
       style={[styles.pill, isSelected && styles.selected]}
       {...props}
     >

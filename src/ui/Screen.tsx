@@ -5,6 +5,7 @@ import {
   ScrollView,
   type ScrollViewProps,
   type StyleProp,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -13,6 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader } from './ScreenHeader';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { COLUMN_WIDTH, SPACING } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useIsLargeText';
+import { useWidthClass } from '../theme/useWidthClass';
+
+const MAX_LANDSCAPE_PHONE_HEIGHT = 480;
 
 interface ScreenProps {
   children?: ReactNode;
@@ -22,7 +27,7 @@ interface ScreenProps {
   headerAction?: ReactNode;
   /** Pinned above the content, below the title if there is one. */
   header?: ReactNode;
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned above the keyboard if there is room. Otherwise it scrolls with the content. */
   footer?: ReactNode;
   /** Pass false when the content scrolls itself, as a list does. */
   isScrollable?: boolean;
@@ -53,6 +58,7 @@ export function Screen({
   const safeAreaPadding = useSafeAreaPadding();
   const column = [styles.column, { maxWidth: COLUMN_WIDTH[width] }];
   const hasTitleBar = title !== undefined || onBack !== undefined;
+  const isFooterPinned = useHasRoomForFooter() || !isScrollable;
 
   return (
     <View style={[styles.screen, safeAreaPadding]} testID={testID}>
@@ -80,14 +86,22 @@ export function Screen({
             testID={testID && `${testID}.scroll`}
           >
             {children}
+            {!isFooterPinned && footer}
           </ScrollView>
         ) : (
           <View style={[column, styles.fill, contentStyle]}>{children}</View>
         )}
-        {Boolean(footer) && <View style={[column, styles.footer]}>{footer}</View>}
+        {isFooterPinned && Boolean(footer) && <View style={[column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
+}
+
+/** With large text, or on a phone in landscape, a pinned footer and the keyboard hide the form. */
+function useHasRoomForFooter(): boolean {
+  const { height } = useWindowDimensions();
+  const isLandscapePhone = useWidthClass() !== 'compact' && height < MAX_LANDSCAPE_PHONE_HEIGHT;
+  return !useIsLargeText() && !isLandscapePhone;
 }
 
 function useSafeAreaPadding(): ViewStyle {

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -35,7 +36,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const hasError = Boolean(error);
+  const hasError = error !== undefined;
 
   return (
     <View style={styles.field}>
@@ -70,15 +71,7 @@ export function TextField({
         {accessory}
       </View>
       {hasError && (
-        <Text
-          variant="caption"
-          color="nogo"
-          role="alert"
-          aria-live="polite"
-          testID={inputProps.testID && `${inputProps.testID}.error`}
-        >
-          {error}
-        </Text>
+        <FieldError message={error} testID={inputProps.testID && `${inputProps.testID}.error`} />
       )}
       {!hasError && Boolean(hint) && (
         <Text variant="caption" color="muted">
@@ -94,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    // The padding gives way to the wider focus border, so the content does not move.
+    // The wider focus border replaces this padding, so the content does not move.
     padding: 1,
     borderWidth: 1,
     borderColor: colors.inputBorder,

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { pressTestId } from './support/actions';
+import { pressButton, pressTestId } from './support/actions';
 import { api } from './support/api';
 import { advanceTime, resumeApp, setConnected } from './support/device';
 import { renderApp, restartApp } from './support/renderApp';
@@ -165,6 +165,42 @@ describe('with a cached Go and no connection', () => {
   });
 });
 
+test('a connection that stops carrying data labels the cache stale at once', async () => {
+  await renderApp({ account: VILANO_ACCOUNT });
+  api.setFault('offline');
+
+  await setConnected(true, { isInternetReachable: false });
+
+  expect(screen.getByTestId('today.stale')).toBeOnTheScreen();
+});
+
+describe('with both Today and the outlook cached', () => {
+  beforeEach(async () => {
+    await renderApp({ account: { ...VILANO_ACCOUNT, isPro: true } });
+    await pressTestId('today.shortcut.outlook');
+  });
+
+  test("Today shows the outlook's newer readings offline", async () => {
+    api.state.conditions = { observed: { waveFt: 3 } };
+    await resumeApp();
+    api.setFault('offline');
+
+    await pressButton('Back');
+
+    expectVerdict(NEARSHORE_CARD, 'No-go');
+  });
+
+  test('a new warning on Today drops the outlook', async () => {
+    api.state.conditions = { warnings: [buildWarning({ waterwayIds: [NEARSHORE_ID] })] };
+    await pressButton('Back');
+    api.setFault('offline');
+
+    await pressTestId('today.shortcut.outlook');
+
+    expect(screen.getByTestId('today.error')).toBeOnTheScreen();
+  });
+});
+
 test('a warning in force stays listed beside an expired cache', async () => {
   api.state.conditions = { warnings: [buildWarning({ waterwayIds: [NEARSHORE_ID] })] };
   await renderApp({ account: VILANO_ACCOUNT });
@@ -209,7 +245,7 @@ test('sign-out empties the cache, also with a request in flight', async () => {
   const resumeResponses = api.pauseResponses();
   await resumeApp();
 
-  act(signOut);
+  await act(signOut);
   resumeResponses();
   await advanceTime(0);
 

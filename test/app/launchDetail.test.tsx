@@ -5,6 +5,7 @@ import { api } from './support/api';
 import { openUrl } from './support/device';
 import { renderApp } from './support/renderApp';
 import { expectVerdict, VILANO_ACCOUNT } from './support/today';
+import { useCatalogStore } from '../../src/store/catalogStore';
 import { startVisitorSession } from '../../src/store/sessionStore';
 
 const TRUXTUN_PATH = 'launch/md-truxtun-park';
@@ -18,6 +19,12 @@ test('shows verdicts for a launch that is not saved', async () => {
   await renderApp({ account: VILANO_ACCOUNT, path: TRUXTUN_PATH });
 
   expectVerdict('today.card.annapolis-severn', 'Go');
+});
+
+test('opens a saved launch without loading the catalog', async () => {
+  await renderApp({ account: VILANO_ACCOUNT, path: 'launch/fl-vilano-ramp' });
+
+  expect(useCatalogStore.getState().index).toBeNull();
 });
 
 test('saves the launch', async () => {

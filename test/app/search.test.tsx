@@ -171,17 +171,24 @@ describe('favorites', () => {
     expect(listFavoriteIds()).toEqual([VILANO]);
   });
 
-  it('labels a favorite that left the catalog and lets it be removed', async () => {
-    await openSearch([VILANO, TRUXTUN]);
-    const [account] = api.state.accountsByEmail.values();
-    account.favorites[1].launch = null;
-    await resumeApp();
-    expect(screen.getByTestId(`search.favorite.${TRUXTUN}`)).toHaveTextContent(
-      /Truxtun ParkNo longer in our list/,
-    );
+  describe('a favorite that left the catalog', () => {
+    beforeEach(async () => {
+      await openSearch([VILANO, TRUXTUN]);
+      const [account] = api.state.accountsByEmail.values();
+      account.favorites[1].launch = null;
+      await resumeApp();
+    });
 
-    await pressTestId(`search.remove.${TRUXTUN}`);
-    expect(listFavoriteIds()).toEqual([VILANO]);
+    it('is labeled', () => {
+      expect(screen.getByTestId(`search.favorite.${TRUXTUN}`)).toHaveTextContent(
+        /Truxtun ParkNo longer in our list/,
+      );
+    });
+
+    it('can be removed', async () => {
+      await pressTestId(`search.remove.${TRUXTUN}`);
+      expect(listFavoriteIds()).toEqual([VILANO]);
+    });
   });
 });
 
@@ -280,6 +287,18 @@ describe('catalog', () => {
     await syncFromToday();
     await searchAfterRestart();
     expect(listCatalogRequests().at(-1)?.headers['if-none-match']).toMatch(/"\w+"/);
+  });
+
+  it('keeps the loaded catalog when a 200 response has the stored ETag', async () => {
+    await syncFromToday();
+    const { index } = useCatalogStore.getState();
+    const { adapter } = api;
+    api.adapter = (config) => {
+      config.headers.delete('If-None-Match');
+      return adapter(config);
+    };
+    await resumeApp();
+    expect(useCatalogStore.getState().index).toBe(index);
   });
 
   it('updates the open results when the catalog changes on the server', async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, pressElement, pressTestId } from './support/actions';
+import { pressButton, pressElement, pressTestId, signOut } from './support/actions';
 import { api } from './support/api';
 import { advanceTime, readStorageEntries, resumeApp } from './support/device';
 import { renderApp, restartApp } from './support/renderApp';
@@ -207,6 +207,16 @@ describe('an alert', () => {
     expect(screen.getByTestId('trip.alert')).toHaveTextContent(/Now Caution/);
   });
 
+  test("labels the launch's verdicts stale when only its push arrives", async () => {
+    const push = createPush();
+    const alert = recordAlert(await startTrip(push));
+    api.setFault('offline');
+
+    await push.deliverAlert(alert);
+
+    expect(screen.getByTestId('today.stale')).toBeOnTheScreen();
+  });
+
   test('is shown once across a push, a restart, a poll and a repeated push', async () => {
     const push = createPush();
     const alert = recordAlert(await startTrip(push));
@@ -225,10 +235,47 @@ test('sign-out removes the trip, its alerts and the push token from the device',
   recordAlert(trip);
   await resumeApp();
 
-  await pressTestId('tab.Account');
-  await pressTestId('account.signOut');
-  await pressTestId('confirmation.confirm');
+  await signOut();
 
   const storedText = JSON.stringify(await readStorageEntries());
   expect(storedText).not.toMatch(new RegExp(`${trip.id}|${trip.lastAlert.id}|device-token`));
+});
+
+describe('sign-out after a push token was sent', () => {
+  test('is refused offline, also after a restart', async () => {
+    await startTrip(createPush());
+    api.setFault('offline');
+    await restartApp();
+
+    await signOut();
+
+    expect(screen.getByTestId('toast')).toHaveTextContent(/You're still signed in/);
+    expect(screen.getByTestId('account.email')).toBeOnTheScreen();
+  });
+
+  test('is refused offline when the registration had no successful response', async () => {
+    await startTrip(createPush(''));
+    api.setFault('offline');
+
+    await signOut();
+
+    expect(screen.getByTestId('account.email')).toBeOnTheScreen();
+  });
+
+  test('revokes the session', async () => {
+    await startTrip(createPush());
+
+    await signOut();
+
+    expect(api.state.sessionsByToken.size).toBe(0);
+  });
+
+  test('succeeds when the server has already ended the session', async () => {
+    await startTrip(createPush());
+    api.revokeSessions();
+
+    await signOut();
+
+    expect(screen.getByTestId('welcome.screen')).toBeOnTheScreen();
+  });
 });

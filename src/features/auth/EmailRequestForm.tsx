@@ -39,6 +39,7 @@ export function EmailRequestForm({
     return (
       <>
         <Notice
+          isAnnounced
           icon="email-check"
           title={translate('auth.emailSent.title')}
           message={translate('auth.emailSent.message', { email: recipient })}

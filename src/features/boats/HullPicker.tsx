@@ -7,6 +7,7 @@ import { translate } from '../../i18n/translate';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
+import { FieldError } from '../../ui/FieldError';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 
@@ -22,11 +23,7 @@ export function HullPicker({ value, error, onChange }: HullPickerProps): ReactEl
   return (
     <View style={styles.picker}>
       <Text variant="control">{label}</Text>
-      {error !== undefined && (
-        <Text variant="caption" color="nogo" role="alert" testID="boatForm.hull.error">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} testID="boatForm.hull.error" />}
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {hullSchema.options.map((hull) => (
           <HullOption key={hull} hull={hull} isSelected={hull === value} onSelect={onChange} />

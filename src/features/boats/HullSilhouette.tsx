@@ -21,7 +21,7 @@ interface HullSilhouetteProps {
 export function HullSilhouette({ hull, width, color }: HullSilhouetteProps): ReactElement {
   const { colors } = useTheme();
   const { body, trim, fittings, rails, outboardTransform } = HULL_DRAWINGS[hull];
-  const ink = colors[color];
+  const hullColor = colors[color];
 
   return (
     <Svg
@@ -32,12 +32,12 @@ export function HullSilhouette({ hull, width, color }: HullSilhouetteProps): Rea
     >
       <G fill="none" strokeWidth={1.5} strokeLinecap="round" strokeLinejoin="round">
         <G opacity={0.55}>
-          <Path d={fittings} fill={ink} />
-          <Path d={rails} stroke={ink} />
-          <Path d={WATER_PATH} stroke={ink} />
+          <Path d={fittings} fill={hullColor} />
+          <Path d={rails} stroke={hullColor} />
+          <Path d={WATER_PATH} stroke={hullColor} />
         </G>
-        <Path d={OUTBOARD_PATH} fill={ink} transform={outboardTransform} />
-        <Path d={body} fill={ink} />
+        <Path d={OUTBOARD_PATH} fill={hullColor} transform={outboardTransform} />
+        <Path d={body} fill={hullColor} />
         <Path d={trim} stroke={colors.card} strokeWidth={1} />
       </G>
     </Svg>

@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { LoadingState } from '../../ui/LoadingState';
 import { Text } from '../../ui/Text';
 
@@ -59,9 +60,9 @@ export function CameraFrame({ launchId, name }: { launchId: string; name: string
           ) : (
             <>
               <Icon name="camera-off" size={36} color="muted" />
-              <Text variant="section" role="status" aria-live="polite">
-                {translate('camera.offline')}
-              </Text>
+              <LiveRegion role="status" announcement={translate('camera.offline')}>
+                <Text variant="section">{translate('camera.offline')}</Text>
+              </LiveRegion>
               <Button variant="ghost" label={translate('common.retry')} onPress={restart} />
             </>
           )}

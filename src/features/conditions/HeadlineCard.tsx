@@ -5,6 +5,7 @@ import type { Headline } from '../../../core/report/types';
 import { useTheme } from '../../theme/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { Text } from '../../ui/Text';
 import { VERDICT_ICONS } from '../../ui/verdictIcons';
 
@@ -13,9 +14,9 @@ export function HeadlineCard({ headline }: { headline: Headline }): ReactElement
   const { verdict, title, summary, isStale } = headline;
   const fill = colors[`${verdict}Fill`];
   return (
-    <View
+    <LiveRegion
       accessible
-      aria-live="polite"
+      announcement={`${title}. ${summary}`}
       style={[
         styles.card,
         isStale ? { borderColor: colors[verdict] } : { borderColor: fill, backgroundColor: fill },
@@ -29,7 +30,7 @@ export function HeadlineCard({ headline }: { headline: Headline }): ReactElement
         </Text>
       </View>
       <Text testID="today.headline.summary">{summary}</Text>
-    </View>
+    </LiveRegion>
   );
 }
 

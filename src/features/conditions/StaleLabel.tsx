@@ -7,23 +7,25 @@ import { translate } from '../../i18n/translate';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { Text } from '../../ui/Text';
 
 export function StaleLabel({ snapshot }: { snapshot: ConditionsSnapshot }): ReactElement {
   const styles = useStyles();
   const time = formatTimeAndDay(snapshot.conditions.checkedAt, snapshot);
+  const message = translate('conditions.stale', { time });
   return (
     <View style={styles.row}>
-      <View role="status" aria-live="polite" style={styles.label}>
+      <LiveRegion role="status" announcement={message} style={styles.label}>
         <Icon
           name={snapshot.hasRefreshFailed ? 'cloud-off-outline' : 'clock-outline'}
           size={18}
           color="muted"
         />
         <Text variant="control" color="muted" style={styles.text} testID="today.stale">
-          {translate('conditions.stale', { time })}
+          {message}
         </Text>
-      </View>
+      </LiveRegion>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { FloatingPanel } from './FloatingPanel';
 import type { LaunchSummary } from '../../../core/schemas/launch';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
+import { useVoiceOverAnnouncement } from '../../ui/useVoiceOverAnnouncement';
 
 interface MapSummaryProps {
   viewport: Viewport;
@@ -18,6 +19,7 @@ export function MapSummary({ viewport, launches }: MapSummaryProps): ReactElemen
     () => describeViewport(viewport, launches),
     [viewport, launches],
   );
+  useVoiceOverAnnouncement(spokenText);
   return (
     <FloatingPanel
       accessible

@@ -34,7 +34,7 @@ export interface MapCanvasHandle {
 
 export interface LaunchPress {
   position: LonLat;
-  /** The launch overlay's pins and clusters within reach of the finger. */
+  /** The launch overlay's pins and clusters inside the press's hit area. */
   features: Feature[];
   source: {
     getClusterExpansionZoom: (clusterId: number) => Promise<number>;

@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { IconButton } from '../../ui/IconButton';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 
@@ -22,6 +23,7 @@ export function RouteBuilder({ report, waterwayIds, onChange }: RouteBuilderProp
   const isEmpty = waterwayIds.length === 0;
   const isFull = waterwayIds.length >= ROUTE_WATERWAY_COUNT.max;
   const nextStep = isFull ? 'full' : 'next';
+  const summary = isEmpty ? translate('routeCheck.hint') : describeRoute(report, waterwayIds);
   return (
     <Card style={styles.card}>
       <Text variant="section" role="heading">
@@ -41,14 +43,11 @@ export function RouteBuilder({ report, waterwayIds, onChange }: RouteBuilderProp
       <View>
         <Divider />
         <View style={styles.summary}>
-          <Text
-            variant={isEmpty ? 'caption' : 'bodyStrong'}
-            color={isEmpty ? 'muted' : 'text'}
-            aria-live="polite"
-            style={styles.route}
-          >
-            {isEmpty ? translate('routeCheck.hint') : describeRoute(report, waterwayIds)}
-          </Text>
+          <LiveRegion announcement={summary} style={styles.route}>
+            <Text variant={isEmpty ? 'caption' : 'bodyStrong'} color={isEmpty ? 'muted' : 'text'}>
+              {summary}
+            </Text>
+          </LiveRegion>
           {!isEmpty && (
             <>
               <IconButton

@@ -8,6 +8,7 @@ import { SPACING } from '../../theme/tokens';
 import { LaunchKindGlyph } from '../../ui/LaunchKindGlyph';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { formatTown } from '../launch/launchText';
 
 interface LaunchRowProps {
   launch: ListedLaunch;
@@ -23,8 +24,8 @@ function formatMiles(distanceMi: number): string {
 
 export function LaunchRow({ launch, isSaving, onPress, testID }: LaunchRowProps): ReactElement {
   const { colors } = useTheme();
-  const { name, kind, town, state, waterwayName, distanceMi } = launch;
-  const details = [translate(`launchKind.${kind}`), `${town}, ${state}`, waterwayName];
+  const { name, kind, waterwayName, distanceMi } = launch;
+  const details = [translate(`launchKind.${kind}`), formatTown(launch), waterwayName];
   const miles = distanceMi === null ? null : formatMiles(distanceMi);
   const spokenDistance = miles && translate('search.spokenDistance', { miles });
 

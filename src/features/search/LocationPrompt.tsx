@@ -5,12 +5,14 @@ import type { DeviceLocation } from '../../hooks/useDeviceLocation';
 import { translate } from '../../i18n/translate';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { Text } from '../../ui/Text';
 
 export function LocationPrompt({ location }: { location: DeviceLocation }): ReactElement | null {
   const { status, requestLocation } = location;
   if (status === 'checking' || status === 'available') return null;
 
+  const offMessage = translate('search.location.off');
   return (
     <View style={styles.prompt}>
       <Button
@@ -22,9 +24,11 @@ export function LocationPrompt({ location }: { location: DeviceLocation }): Reac
         testID="search.useLocation"
       />
       {status === 'off' && (
-        <Text variant="caption" color="muted" align="center" aria-live="polite">
-          {translate('search.location.off')}
-        </Text>
+        <LiveRegion announcement={offMessage}>
+          <Text variant="caption" color="muted" align="center">
+            {offMessage}
+          </Text>
+        </LiveRegion>
       )}
     </View>
   );

@@ -21,7 +21,7 @@ interface FeatureButtonProps {
   testID: string;
 }
 
-/** An icon above a label, for a row of equals. */
+/** An icon above a label. It shares its row's width with its siblings. */
 export function FeatureButton({
   label,
   icon,

@@ -77,7 +77,14 @@ function OutcomeNotice({ outcome }: { outcome: SubscriptionOutcome }): ReactElem
   const isError = ['failed', 'restoreFailed', 'rejected'].includes(outcome.kind);
   const message =
     outcome.kind === 'rejected' ? outcome.message : translate(`paywall.outcomes.${outcome.kind}`);
-  return <Notice tone={isError ? 'danger' : 'info'} message={message} testID="paywall.outcome" />;
+  return (
+    <Notice
+      isAnnounced
+      tone={isError ? 'danger' : 'info'}
+      message={message}
+      testID="paywall.outcome"
+    />
+  );
 }
 
 const styles = StyleSheet.create({ controls: { gap: SPACING.sm, marginBottom: -SPACING.sm } });

@@ -8,6 +8,7 @@ import { translate } from '../../i18n/translate';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { formatTimeAndDay, getForeignZoneName } from '../conditions/timeText';
@@ -39,7 +40,12 @@ export function ReturnTimePicker({
           disabled={durationMinutes <= STEP_MINUTES}
           onPress={() => onChange(durationMinutes - STEP_MINUTES)}
         />
-        <View accessible aria-live="polite" style={styles.time} testID="trip.returnTime">
+        <LiveRegion
+          accessible
+          announcement={`${label} ${returnTime}`}
+          style={styles.time}
+          testID="trip.returnTime"
+        >
           <Text variant="label" color="muted">
             {label}
           </Text>
@@ -51,7 +57,7 @@ export function ReturnTimePicker({
               ? translate('trip.sheet.inMinutes', { minutes: durationMinutes })
               : translate('trip.sheet.inHours', { count: durationMinutes / MINUTES_PER_HOUR })}
           </Text>
-        </View>
+        </LiveRegion>
         <IconButton
           icon="plus-thick"
           label={translate('trip.sheet.later')}

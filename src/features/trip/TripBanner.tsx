@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeTrip } from './describeTrip';
 import { StopTripButton } from './StopTripButton';
@@ -16,6 +17,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { COLUMN_WIDTH, SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
@@ -35,6 +37,7 @@ function BannerContent({
 }: TripBannerProps & { status: TripStatus }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const uses24HourClock = use24HourClock();
   const { trip, monitoring } = status;
   const conditions = useConditionsStore(
@@ -46,9 +49,14 @@ function BannerContent({
     conditions && formatClockTime(trip.endBy, { calendar: conditions.calendar, uses24HourClock });
   const { title, detail, icon, tone } = describeTrip(status, returnTime);
   const toneStyle = { borderColor: colors[tone], backgroundColor: colors[`${tone}Fill`] };
+  const safeAreaPadding = {
+    paddingBottom: bottomInset,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   return (
-    <View style={[styles.banner, toneStyle, { paddingBottom: bottomInset }]} testID="trip.banner">
+    <View style={[styles.banner, toneStyle, safeAreaPadding]} testID="trip.banner">
       <View style={styles.column}>
         <View style={styles.row}>
           <Touchable
@@ -63,18 +71,18 @@ function BannerContent({
                 .filter(Boolean)
                 .join(' · ')}
             </Text>
-            <View style={styles.titleRow}>
+            <LiveRegion announcement={title} style={styles.titleRow}>
               <Icon name={icon} size={18} color={tone} />
               <Text
                 variant="bodyStrong"
                 color={tone === 'unknown' ? 'text' : tone}
-                aria-live="polite"
+
                 style={styles.text}
                 testID="trip.title"
               >
                 {title}
               </Text>
-            </View>
+            </LiveRegion>
             <Text variant="caption">{detail}</Text>
           </Touchable>
           {monitoring === 'stopped' ? (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { TripStatus } from './useTripStatus';
 import { translate } from '../../i18n/translate';
@@ -7,6 +6,7 @@ import { type PushProblem, usePushStore } from '../../store/pushStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { Text } from '../../ui/Text';
 
 function getWarning(
@@ -26,12 +26,12 @@ export function TripWarning({ monitoring }: Pick<TripStatus, 'monitoring'>): Rea
   const warning = getWarning(monitoring, pushProblem);
   if (warning === null) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.row} testID="trip.warning">
+    <LiveRegion role="alert" announcement={warning} style={styles.row} testID="trip.warning">
       <Icon name="bell-off" size={18} />
       <Text variant="captionStrong" style={styles.text}>
         {warning}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -36,3 +36,8 @@ export function toApiError(error: unknown): ApiError {
   const body = apiErrorSchema.safeParse(error.response.data);
   return body.success ? new ApiError(body.data, status) : createClientError('bad_response', status);
 }
+
+/** Welcome explains an ended session, so such an error needs no message of its own. */
+export function isSessionEndedError({ code, status }: ApiError): boolean {
+  return code === 'session_changed' || status === 401;
+}

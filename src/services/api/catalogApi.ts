@@ -21,9 +21,9 @@ export async function fetchChangedCatalog(
     headers: { 'If-None-Match': knownEtag },
     validateStatus: (code) => code === 200 || code === NOT_MODIFIED,
   });
-  if (status === NOT_MODIFIED) return null;
-  return {
-    catalog: catalogSchema.parse(data),
-    etag: typeof headers.etag === 'string' ? headers.etag : undefined,
-  };
+  const etag = typeof headers.etag === 'string' ? headers.etag : undefined;
+  // The URL cache of iOS can turn a 304 into a 200 with the cached body.
+  const hasKnownEtag = etag !== undefined && etag === knownEtag;
+  if (status === NOT_MODIFIED || hasKnownEtag) return null;
+  return { catalog: catalogSchema.parse(data), etag };
 }

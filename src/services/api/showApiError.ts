@@ -1,8 +1,8 @@
-import { toApiError } from './ApiError';
+import { isSessionEndedError, toApiError } from './ApiError';
 import { showToast } from '../../ui/toast';
 
-/** Shows a failed request in a toast, unless the session ended, which Welcome explains. */
+/** Shows a failed request in a toast, unless the session has ended. */
 export function showApiError(error: unknown): void {
-  const { code, status, message } = toApiError(error);
-  if (code !== 'session_changed' && status !== 401) showToast(message, 'error');
+  const apiError = toApiError(error);
+  if (!isSessionEndedError(apiError)) showToast(apiError.message, 'error');
 }

@@ -37,8 +37,8 @@ export function resumeApp() {
 }
 
 /** Reports the connection state to the app. Use `api.setFault` to make requests fail. */
-export function setConnected(isConnected: boolean) {
-  const state = { isConnected, isInternetReachable: isConnected } as NetInfoState;
+export function setConnected(isConnected: boolean, { isInternetReachable = isConnected } = {}) {
+  const state = { isConnected, isInternetReachable } as NetInfoState;
   return emitEvent(connectionListeners, state);
 }
 
