@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { FeatureList } from '../features/subscription/FeatureList';
@@ -11,6 +11,7 @@ import { translate } from '../i18n/translate';
 import { getAdapters } from '../services/adapters';
 import type { Billing } from '../services/billing';
 import { selectIsSubscriber, useAccountStore } from '../store/accountStore';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -50,6 +51,7 @@ function PaywallLayout({
   children: ReactNode;
   footer?: ReactNode;
 }): ReactElement {
+  const navigation = useNavigation();
   const goBack = useGoBack();
   return (
     <Screen
@@ -66,6 +68,12 @@ function PaywallLayout({
       <Text variant="caption" color="muted" align="center">
         {translate('paywall.freeNote')}
       </Text>
+      <Button
+        variant="ghost"
+        label={translate('account.privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+        testID="paywall.privacy"
+      />
     </Screen>
   );
 }

@@ -4,6 +4,9 @@ export const RADIUS = { control: 12, chip: 14, card: 16, sheet: 20, pill: 24 } a
 
 export const MIN_TOUCH_SIZE = 48;
 
+/** Limits the text of headers and banners, which do not scroll and would cover the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
 export const OPACITY = { pressed: 0.7, disabled: 0.45 } as const;
 
 export const FLOATING_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.22)';

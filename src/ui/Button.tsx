@@ -27,6 +27,7 @@ interface ButtonProps extends ButtonAction {
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   disabled?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +37,7 @@ export function Button({
   icon,
   isLoading = false,
   disabled = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: ButtonProps): ReactElement {
@@ -52,7 +54,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
-      <Text variant="button" color={color} align="center" style={styles.label}>
+      <Text
+        variant="button"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

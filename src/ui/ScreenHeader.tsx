@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { translate } from '../i18n/translate';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -28,12 +28,17 @@ export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderPr
       )}
       <View style={styles.titles}>
         {title !== undefined && (
-          <Text variant={onBack ? 'sheetTitle' : 'title'} role="heading" numberOfLines={2}>
+          <Text
+            variant={onBack ? 'sheetTitle' : 'title'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {subtitle}
           </Text>
         )}

@@ -18,6 +18,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -25,7 +26,7 @@ export function Text({
   const typography = TYPOGRAPHY[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography.fontSize}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? MAX_SCALED_FONT_SIZE / typography.fontSize}
       style={[typography, { color: colors[color], textAlign: align }, style]}
       {...props}
     />

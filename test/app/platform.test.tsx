@@ -69,15 +69,11 @@ describe('a screen reader', () => {
 });
 
 describe("a form's footer", () => {
-  const defaultWindow = Dimensions.get('window');
-
   async function renderBoatForm(window: object) {
-    Dimensions.set({ window: { ...defaultWindow, ...window } });
+    Dimensions.set({ window: { ...Dimensions.get('window'), ...window } });
     await renderApp({ account: VILANO_ACCOUNT, path: 'boat' });
     return screen.getByTestId('boatForm.screen.scroll');
   }
-
-  afterAll(() => Dimensions.set({ window: defaultWindow }));
 
   test('is pinned on a phone in portrait', async () => {
     const scrollView = await renderBoatForm({ width: 360, height: 640, fontScale: 1 });

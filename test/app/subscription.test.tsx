@@ -7,7 +7,7 @@ import { renderApp, restartApp } from './support/renderApp';
 import { expectVerdict, NEARSHORE_ID, VILANO_ACCOUNT } from './support/today';
 import { HOUR_MS, SECOND_MS } from '../../core/time/durations';
 import { startVisitorSession } from '../../src/store/sessionStore';
-import { CENTER_CONSOLE } from '../support/conditionsFixtures';
+import { CENTER_CONSOLE, parseLocalTime } from '../support/conditionsFixtures';
 
 const SUBSCRIBER = { ...VILANO_ACCOUNT, isPro: true };
 const LAUNCH_PATH = 'launch/fl-vilano-ramp';
@@ -94,6 +94,14 @@ describe('the paywall', () => {
     expect(await screen.findAllByTestId('outlook.row')).toHaveLength(7);
   });
 
+  test('links to the privacy page', async () => {
+    await openPaywall(createBilling());
+
+    await pressTestId('paywall.privacy');
+
+    expect(screen.getByTestId('privacy.screen')).toBeOnTheScreen();
+  });
+
   test('has a visitor sign in first', async () => {
     const credentials = { email: 'visitor@example.com', password: 'correct horse battery' };
     api.seedAccount(credentials);
@@ -129,6 +137,14 @@ describe('Outlook', () => {
     await pressElement(getLastRow());
 
     expect(screen.getAllByTestId('outlook.reason')).toHaveLength(3);
+  });
+
+  test("a collapsed row spells out each waterway's verdict", async () => {
+    api.state.conditions = { forecast: { waveFt: 2 } };
+
+    await renderApp({ account: SUBSCRIBER, path });
+
+    expect(getLastRow()).toHaveTextContent(/River · Go.*Nearshore · No-go/);
   });
 
   test('a collapsed row reports missing wave data', async () => {
@@ -171,6 +187,16 @@ describe('Route Check', () => {
     await renderApp({ account: SUBSCRIBER, path });
     for (const waterwayId of waterwayIds) await pressTestId(`route.add.${waterwayId}`);
   }
+
+  test('warns of a stretch that worsens later', async () => {
+    api.state.conditions = {
+      forecast: (time) => ({ windKt: time < parseLocalTime('08:00') ? 8 : 18 }),
+    };
+
+    await buildRoute(ICW_ID, NEARSHORE_ID);
+
+    expect(screen.getByTestId('route.result')).toHaveTextContent(/Expect Caution on/);
+  });
 
   test('accepts no sixth waterway', async () => {
     await buildRoute(ICW_ID, NEARSHORE_ID, ICW_ID, NEARSHORE_ID, ICW_ID);

@@ -7,6 +7,7 @@ import { describeBoat } from '../../../core/voice/describeBoat';
 import { describeBoatLimits } from '../../../core/voice/describeBoatLimits';
 import { translate } from '../../i18n/translate';
 import { SPACING } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -20,6 +21,7 @@ interface BoatCardProps {
 }
 
 export function BoatCard({ boat, isActive, onSelect, onEdit }: BoatCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const color = isActive ? 'accent' : 'muted';
   return (
     <View>
@@ -38,9 +40,9 @@ export function BoatCard({ boat, isActive, onSelect, onEdit }: BoatCardProps): R
             <Text color="muted">{describeBoat(boat)}</Text>
           </View>
         </View>
-        <View style={styles.row}>
+        <View style={!isLargeText && styles.row}>
           <HullSilhouette hull={boat.hull} width={112} color={color} />
-          <Text variant="caption" color="muted" style={styles.text}>
+          <Text variant="caption" color="muted" style={!isLargeText && styles.text}>
             {describeBoatLimits(boat)}
           </Text>
         </View>

@@ -9,6 +9,7 @@ import { confirmDiscard, useBoatForm } from './useBoatForm';
 import type { Boat } from '../../../core/schemas/boat';
 import { useGoBack } from '../../hooks/useGoBack';
 import { translate } from '../../i18n/translate';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { MenuCard } from '../../ui/MenuCard';
 import { MenuRow } from '../../ui/MenuRow';
@@ -48,6 +49,7 @@ export function BoatEditor({ boat }: { boat: Boat | undefined }): ReactElement {
           <Button
             variant="ghost"
             label={translate('common.cancel')}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             onPress={goBack}
             testID="boatForm.cancel"
           />

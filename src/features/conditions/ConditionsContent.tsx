@@ -25,7 +25,7 @@ import { SectionHeading } from '../../ui/SectionHeading';
 
 interface ConditionsContentProps {
   launchConditions: LaunchConditions;
-  /** Rendered below the headline. */
+  /** Rendered below the waterway cards. */
   ActionsComponent: ComponentType<BoatReport>;
 }
 
@@ -95,8 +95,8 @@ function Verdicts({ request, report, ActionsComponent }: BoatReport & ActionsPro
       {report.coldWaterAdvice !== null && (
         <Notice icon="lifebuoy" message={report.coldWaterAdvice} testID="today.coldWater" />
       )}
-      <ActionsComponent request={request} report={report} />
       <WaterwayList request={request} report={report} />
+      <ActionsComponent request={request} report={report} />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { BestWindow } from './BestWindow';
+import { DetailLines } from './DetailLines';
 import { getTimeFormat } from './timeText';
 import { VerdictRow } from './VerdictRow';
 import { explainWaterway } from '../../../core/report/explainWaterway';
@@ -33,10 +35,13 @@ export function VerdictExplanation({ request, report }: VerdictExplanationProps)
         testID="why"
       />
       <Text testID="why.summary">{summary}</Text>
-      {factors.map(({ factor, ...explanation }) => (
+      {factors.map(({ factor, details, ...explanation }) => (
         <Fragment key={explanation.title}>
           <Divider />
-          <VerdictRow {...explanation} isStale={isStale} testID={`why.factor.${factor}`} />
+          <View>
+            <VerdictRow {...explanation} isStale={isStale} testID={`why.factor.${factor}`} />
+            <DetailLines details={details} />
+          </View>
         </Fragment>
       ))}
       <Divider />

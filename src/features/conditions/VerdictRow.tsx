@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DetailLines } from './DetailLines';
 import type { Verdict } from '../../../core/schemas/status';
 import { SPACING } from '../../theme/tokens';
 import type { TextVariant } from '../../theme/typography';
@@ -11,7 +12,7 @@ import { VerdictChip } from '../../ui/VerdictChip';
 interface VerdictRowProps {
   title: string;
   titleVariant?: TextVariant;
-  details: readonly string[];
+  details?: readonly string[];
   /** Null omits the chip. */
   verdict: Verdict | null;
   isStale: boolean;
@@ -24,7 +25,7 @@ interface VerdictRowProps {
 export function VerdictRow({
   title,
   titleVariant = 'bodyStrong',
-  details,
+  details = [],
   verdict,
   isStale,
   chipSize = 'small',
@@ -37,11 +38,7 @@ export function VerdictRow({
         <Text variant={titleVariant} testID={`${testID}.title`}>
           {title}
         </Text>
-        {details.filter(Boolean).map((detail) => (
-          <Text key={detail} variant="caption" color="muted">
-            {detail}
-          </Text>
-        ))}
+        <DetailLines details={details} />
       </View>
       {verdict && (
         <VerdictChip

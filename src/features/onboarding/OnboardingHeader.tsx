@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { translate } from '../../i18n/translate';
 import { ONBOARDING_STEPS, type OnboardingStep } from '../../store/sessionStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { SPACING } from '../../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 
@@ -21,7 +21,12 @@ export function OnboardingHeader({ step, onSkip }: OnboardingHeaderProps): React
       {ONBOARDING_STEPS.map((name, index) => (
         <View key={name} style={[styles.dot, index <= stepIndex && styles.filledDot]} />
       ))}
-      <Text variant="label" color="muted" style={styles.progress}>
+      <Text
+        variant="label"
+        color="muted"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.progress}
+      >
         {translate('onboarding.progress', {
           number: stepIndex + 1,
           total: ONBOARDING_STEPS.length,
@@ -30,6 +35,7 @@ export function OnboardingHeader({ step, onSkip }: OnboardingHeaderProps): React
       <Button
         variant="ghost"
         label={translate('onboarding.skip')}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         onPress={onSkip}
         testID="onboarding.skip"
       />

@@ -77,7 +77,7 @@ export function OutlookRow({ day, request, report }: OutlookRowProps): ReactElem
             <Divider />
             <VerdictRow
               title={result.title}
-              details={[]}
+
               verdict={result.verdict}
               isStale={isStale}
               testID={`outlook.${day.day}.${result.waterwayId}`}

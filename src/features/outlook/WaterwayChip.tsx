@@ -20,8 +20,6 @@ export function WaterwayChip({ title, verdict, isStale }: WaterwayChipProps): Re
   const fill = colors[`${verdict}Fill`];
   return (
     <View
-      role="img"
-      aria-label={`${title}: ${translate(`verdict.${verdict}`)}`}
       style={[
         styles.chip,
         isStale ? { borderColor: colors[verdict] } : { borderColor: fill, backgroundColor: fill },
@@ -29,7 +27,7 @@ export function WaterwayChip({ title, verdict, isStale }: WaterwayChipProps): Re
     >
       <Icon name={VERDICT_ICONS[verdict]} size={14} color={verdict} />
       <Text variant="captionStrong" color={verdict} style={styles.title}>
-        {title}
+        {`${title} · ${translate(`verdict.${verdict}`)}`}
       </Text>
     </View>
   );

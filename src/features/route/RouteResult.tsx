@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { checkRoute } from '../../../core/report/checkRoute';
+import { composeRouteTiming } from '../../../core/report/composeRouteTiming';
 import type { WaterwayReport } from '../../../core/report/types';
 import { describeWaterways } from '../../../core/voice/waterwayNames';
 import type { BoatReport } from '../../hooks/useLaunchConditions';
@@ -18,15 +19,17 @@ interface RouteResultProps extends BoatReport {
 }
 
 export function RouteResult({ request, report, waterwayIds }: RouteResultProps): ReactElement {
-  const { verdict, segments, limitingSegment } = checkRoute(report, waterwayIds);
+  const routeCheck = checkRoute(report, waterwayIds);
+  const { verdict, segments, limitingSegment } = routeCheck;
   const limitingIndex = verdict === 'go' ? null : segments.indexOf(limitingSegment);
+  const currentSummary = translate(`routeCheck.result.${verdict === 'go' ? 'clear' : 'limited'}`, {
+    waterway: describeWaterways([limitingSegment], request),
+    reason: limitingSegment.reason,
+  });
   const headline = {
     verdict,
     title: translate('routeCheck.result.title', { verdict: translate(`verdict.${verdict}`) }),
-    summary: translate(`routeCheck.result.${verdict === 'go' ? 'clear' : 'limited'}`, {
-      waterway: describeWaterways([limitingSegment], request),
-      reason: limitingSegment.reason,
-    }),
+    summary: [composeRouteTiming(request, routeCheck), currentSummary].filter(Boolean).join(' '),
     isStale: segments.some(({ current }) => current.isStale),
   };
   return (

@@ -3,13 +3,10 @@ import { View } from 'react-native';
 
 import { translate } from '../../i18n/translate';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { SPACING } from '../../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-
-/** Keeps each word of a label whole in a quarter of a small phone's width. */
-const MAX_LABEL_SCALE = 1.3;
 
 interface FeatureButtonProps {
   label: string;
@@ -52,7 +49,7 @@ export function FeatureButton({
         variant="captionStrong"
         color={color}
         align="center"
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       >
         {label}
       </Text>

@@ -51,7 +51,11 @@ export function TodayHeader({ favorite, launchConditions }: TodayHeaderProps): R
           {subtitle}
         </Text>
       </Touchable>
-      {boatReport && <ShareButton {...boatReport} />}
+      {boatReport && (
+        <View style={styles.share}>
+          <ShareButton {...boatReport} />
+        </View>
+      )}
       <LaunchPickerSheet
         activeLaunchId={favorite.launchId}
         isOpen={isPickerOpen}
@@ -66,8 +70,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: SPACING.md,
-    marginRight: -SPACING.md,
   },
+  share: { marginRight: -SPACING.md },
   picker: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },

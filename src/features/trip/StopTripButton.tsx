@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { translate } from '../../i18n/translate';
 import { requestConfirmation } from '../../store/confirmationStore';
 import { stopTrip } from '../../store/tripStore';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { useAsyncAction } from '../forms/useAsyncAction';
 
@@ -23,6 +24,7 @@ export function StopTripButton({ tripId }: { tripId: string }): ReactElement {
     <Button
       variant="outlined"
       label={translate('trip.stop.action')}
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       isLoading={stop.isPending}
       onPress={() => void confirmAndStop()}
       testID="trip.stop"

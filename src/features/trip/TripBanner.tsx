@@ -14,7 +14,8 @@ import { useAccountStore } from '../../store/accountStore';
 import { useConditionsStore } from '../../store/conditionsStore';
 import { dismissStoppedTrip } from '../../store/tripStore';
 import { useTheme } from '../../theme/ThemeContext';
-import { COLUMN_WIDTH, SPACING } from '../../theme/tokens';
+import { COLUMN_WIDTH, MAX_PINNED_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { LiveRegion } from '../../ui/LiveRegion';
@@ -37,6 +38,7 @@ function BannerContent({
 }: TripBannerProps & { status: TripStatus }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const uses24HourClock = use24HourClock();
   const { trip, monitoring } = status;
@@ -66,24 +68,29 @@ function BannerContent({
             }
             style={styles.text}
           >
-            <Text variant="label" color="muted" numberOfLines={1}>
-              {[translate('trip.banner.label'), conditions?.launch.name, boat?.name]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
+            {!isLargeText && (
+              <Text variant="label" color="muted" numberOfLines={1}>
+                {[translate('trip.banner.label'), conditions?.launch.name, boat?.name]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+            )}
             <LiveRegion announcement={title} style={styles.titleRow}>
               <Icon name={icon} size={18} color={tone} />
               <Text
                 variant="bodyStrong"
                 color={tone === 'unknown' ? 'text' : tone}
 
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 style={styles.text}
                 testID="trip.title"
               >
                 {title}
               </Text>
             </LiveRegion>
-            <Text variant="caption">{detail}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+              {detail}
+            </Text>
           </Touchable>
           {monitoring === 'stopped' ? (
             <IconButton

@@ -4,7 +4,7 @@ import type { TripStatus } from './useTripStatus';
 import { translate } from '../../i18n/translate';
 import { type PushProblem, usePushStore } from '../../store/pushStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { SPACING } from '../../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { LiveRegion } from '../../ui/LiveRegion';
 import { Text } from '../../ui/Text';
@@ -28,7 +28,11 @@ export function TripWarning({ monitoring }: Pick<TripStatus, 'monitoring'>): Rea
   return (
     <LiveRegion role="alert" announcement={warning} style={styles.row} testID="trip.warning">
       <Icon name="bell-off" size={18} />
-      <Text variant="captionStrong" style={styles.text}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.text}
+      >
         {warning}
       </Text>
     </LiveRegion>

@@ -24,7 +24,7 @@ export const routeCheck = {
   result: {
     title: '{{verdict}} on this route',
     limited: 'Limited by {{waterway}}. {{reason}}',
-    clear: 'Every stretch is a Go. {{reason}}',
+    clear: 'Every stretch is a Go right now. {{reason}}',
   },
   limiting: 'Limiting stretch',
   save: 'Save route',
