@@ -37,6 +37,21 @@ const ARTICLE_PATTERN = /a\(n\) (\S+)/g;
 /** Matches the spaces that an empty placeholder leaves behind. */
 const EXTRA_SPACE_PATTERN = /^ +| +(?=[ ,.;:]|$)/g;
 
+const partsByTemplate = new Map<string, Record<'past' | 'other', string[]>>();
+
+/** Returns literal text at the even indexes and placeholder names at the odd ones. */
+function splitTemplate(template: string, tense: Tense): string[] {
+  let parts = partsByTemplate.get(template);
+  if (!parts) {
+    parts = {
+      past: template.replace(TENSE_PATTERN, '$2').split(PLACEHOLDER_PATTERN),
+      other: template.replace(TENSE_PATTERN, '$1').split(PLACEHOLDER_PATTERN),
+    };
+    partsByTemplate.set(template, parts);
+  }
+  return tense === 'past' ? parts.past : parts.other;
+}
+
 function matchesTraits<Traits>({ when }: Rule<Traits>, traits: Traits): boolean {
   for (const name in when) {
     const expected: unknown = when[name as keyof Traits];
@@ -57,9 +72,14 @@ function expandPhrase<Traits extends BaseTraits>(
 
   const rule = rules.find((candidate) => matchesTraits(candidate, traits));
   const { variants } = requireDefined(rule, `matching rule for phrase "${name}"`);
-  return requireDefined(variants[variantIndex % variants.length], `variant for phrase "${name}"`)
-    .replace(TENSE_PATTERN, traits.tense === 'past' ? '$2' : '$1')
-    .replace(PLACEHOLDER_PATTERN, (_, child: string) => expandPhrase(phrasebook, child, context));
+  const template = requireDefined(
+    variants[variantIndex % variants.length],
+    `variant for phrase "${name}"`,
+  );
+  return splitTemplate(template, traits.tense).reduce(
+    (text, part, index) =>
+      text + (index % 2 === 0 ? part : expandPhrase(phrasebook, part, context)),
+  );
 }
 
 /** Expands the phrase `name` recursively. The caller capitalizes the result. */
