@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+
 import type { Zone } from './geography';
 import type { Alert } from './state';
 import { formatNwsTime, formatUtc, NWS_OFFICE_ID, NWS_ORIGIN } from './wireFormat';
@@ -25,9 +27,8 @@ const EVENT_CODES: Record<string, { vtecCode: string; severity: string }> = {
 
 /** Such as "June 12 at 6:00AM EDT". */
 function formatHeadlineTime(time: Instant, timeZone: string): string {
-  return new Date(time)
-    .toLocaleString('en-US', {
-      timeZone,
+  return DateTime.fromMillis(time, { zone: timeZone, locale: 'en-US' })
+    .toLocaleString({
       month: 'long',
       day: 'numeric',
       hour: 'numeric',

@@ -22,5 +22,5 @@ export function parseUtc(text: string): Instant {
 }
 
 export function formatNwsTime(time: Instant): string {
-  return formatUtc(time, 'YYYY-MM-DDTHH:mm:ssZ');
+  return new Date(time).toISOString().replace(/\.\d+Z$/, '+00:00');
 }

@@ -7,10 +7,18 @@ import { readEmailSecrets } from '../support/emailSecrets';
 import { startTestServer } from '../support/testServer';
 
 async function startRealApi() {
-  const { url, clock, inbox, store, close } = await startTestServer();
+  const { url, clock, inbox, store, context, close } = await startTestServer();
+  const { catalog } = context.catalog;
   const readEmail = (address: string) => readEmailSecrets(inbox, address);
   const createPurchase = () => store.createPurchase('monthly');
-  return { ...createApiClients({ baseURL: url }), clock, readEmail, createPurchase, close };
+  return {
+    ...createApiClients({ baseURL: url }),
+    catalog,
+    clock,
+    readEmail,
+    createPurchase,
+    close,
+  };
 }
 
 type ContractApi = Awaited<ReturnType<typeof startRealApi>>;
@@ -21,6 +29,7 @@ async function startFakeApi(): Promise<ContractApi> {
   const readEmail = async (address: string) => state.emails.findLast(({ to }) => to === address)!;
   return {
     ...createApiClients({ adapter }),
+    catalog: state.catalog.catalog,
     clock,
     readEmail,
     createPurchase,

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 
 import { describeContract } from './describeContract';
-import catalog from '../../assets/catalog/catalog.json';
 import { launchPointSchema } from '../../core/schemas/launch';
 import { statusResponseSchema } from '../../core/schemas/status';
 import { SKIFF_INPUT } from '../support/apiClient';
@@ -10,7 +9,7 @@ const STATUS_PATH = '/launches/md-truxtun-park/status';
 
 describeContract('launches', (api) => {
   test('the catalog is served whole', async () => {
-    expect((await api.visitor.get('/catalog')).data).toEqual(catalog);
+    expect((await api.visitor.get('/catalog')).data).toEqual(api.catalog);
   });
 
   test('an unchanged catalog answers 304', async () => {
