@@ -25,14 +25,14 @@ export function getNationCamera(window: { width: number; height: number }): Came
   return { center: NATION_CENTER, zoom: Math.log2(scale) };
 }
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
 export function constrainCamera({ center: [lon, lat], zoom }: CameraPosition): CameraPosition {
   const [west, south, east, north] = CAMERA_BOUNDS;
   return {
-    center: [clamp(lon, west, east), clamp(lat, south, north)],
-    zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM),
+    center: [clampValue(lon, west, east), clampValue(lat, south, north)],
+    zoom: clampValue(zoom, MIN_ZOOM, MAX_ZOOM),
   };
 }

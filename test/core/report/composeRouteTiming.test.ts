@@ -11,8 +11,8 @@ test.each([
   [['bay', 'nearshore'], '14:00', 'Expect No-go on the ocean by 2 pm.'],
   [['river', 'icw'], '14:00', null],
 ])('the route %j with 2.5 ft seas from %s gives %j', (waterwayIds, clockTime, expected) => {
-  const forecast = (time) => (time < parseLocalTime(clockTime) ? {} : { waveFt: 2.5 });
-  const request = { conditions: buildConditions({ forecast }), boat: SKIFF, now: NOW };
+  const getForecast = (time) => (time < parseLocalTime(clockTime) ? {} : { waveFt: 2.5 });
+  const request = { conditions: buildConditions({ forecast: getForecast }), boat: SKIFF, now: NOW };
 
   expect(composeRouteTiming(request, checkRoute(buildTodayReport(request), waterwayIds))).toBe(
     expected,

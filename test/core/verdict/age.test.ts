@@ -124,13 +124,13 @@ describe('aging', () => {
 
   describe.each([{ windKt: 30 }, { thunderPercent: 80 }])('with a forecast of %o', (weather) => {
     it('does not switch to a calmer hour', () => {
-      const forecast = (time) => (time < parseLocalTime('08:00') ? weather : {});
-      expect(assessAfter(70, { observed: null, forecast }).verdict).toBe('nogo');
+      const getForecast = (time) => (time < parseLocalTime('08:00') ? weather : {});
+      expect(assessAfter(70, { observed: null, forecast: getForecast }).verdict).toBe('nogo');
     });
 
     it('switches to a rougher hour as it starts', () => {
-      const forecast = (time) => (time < parseLocalTime('08:00') ? {} : weather);
-      expect(assessAfter(50, { observed: null, forecast }).verdict).toBe('nogo');
+      const getForecast = (time) => (time < parseLocalTime('08:00') ? {} : weather);
+      expect(assessAfter(50, { observed: null, forecast: getForecast }).verdict).toBe('nogo');
     });
   });
 

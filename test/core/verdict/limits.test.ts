@@ -44,6 +44,7 @@ describe('thresholds for a 16 ft skiff nearshore', () => {
     [{ waveFt: 1.92 }, 'caution', 'wave'],
     [{ waveFt: 1.921 }, 'nogo', 'wave'],
     [{ windKt: 15.99 }, 'go', 'none'],
+    [{ windKt: 16 - 1e-9 }, 'caution', 'wind'],
     [{ windKt: 16 }, 'caution', 'wind'],
     [{ windKt: 23.99 }, 'caution', 'wind'],
     [{ windKt: 24 }, 'nogo', 'wind'],
@@ -63,6 +64,10 @@ describe('verdict', () => {
   it('is Caution at an exact No-go wave tie that floating point would break', () => {
     const boat = buildBoat({ lengthFt: 20, hull: 'center_console' });
     expect(assessWaterway({ boat, observed: { waveFt: 3.6 } }).verdict).toBe('caution');
+  });
+
+  it('rates every factor Go in calm weather', () => {
+    expect(Object.values(assessWaterway().factorVerdicts)).toEqual(Array(6).fill('go'));
   });
 
   it('applies the shelter factor to the wave height', () => {

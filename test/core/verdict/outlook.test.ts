@@ -62,6 +62,14 @@ describe('assessOutlook', () => {
     expect(assessWeek({ forecast })[1].waterways[0].worst.readings.wind.value).toBe(35);
   });
 
+  it('selects the higher-ranked factor among hours with the same verdict', () => {
+    const forecast = buildTomorrowForecast({
+      '10:00': { windKt: 35 },
+      '15:00': { thunderPercent: 80 },
+    });
+    expect(assessWeek({ forecast })[1].waterways[0].worst.limitingFactor).toBe('thunder');
+  });
+
   it('applies a later warning to its own days', () => {
     const warnings = [
       buildWarning({ onset: parseLocalTime('16:00', 2), expires: parseLocalTime('10:00', 3) }),
@@ -73,8 +81,8 @@ describe('assessOutlook', () => {
     expect(listVerdicts({ forecastHourCount: 150 }).slice(5)).toEqual(['go', 'unknown']);
   });
 
-  it('is unknown for every day once the check expires', () => {
-    expect(listVerdicts({ now: NOW + 3 * HOUR_MS })).toEqual(Array(7).fill('unknown'));
+  it.each([3, 720])('is unknown for every day %d hours after the check', (elapsedHours) => {
+    expect(listVerdicts({ now: NOW + elapsedHours * HOUR_MS })).toEqual(Array(7).fill('unknown'));
   });
 
   it('rates the whole day in polar night', () => {

@@ -1,7 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
 import { assessWaterway } from './support';
-import { buildObservation, BUOY, PIER, RIVER } from '../../support/conditionsFixtures';
+import { assessCurrent } from '../../../core/verdict/assessCurrent';
+import {
+  buildConditions,
+  buildObservation,
+  BUOY,
+  NEARSHORE,
+  NOW,
+  PIER,
+  RIVER,
+  SKIFF,
+} from '../../support/conditionsFixtures';
 
 function selectWindKt(windKt, forecast) {
   return assessWaterway({ observations: { windKt }, forecast }).readings.wind?.value;
@@ -52,6 +62,26 @@ describe('reading selection', () => {
       forecast: { visibilityNm: 0.25 },
     });
     expect(assessment.readings.visibility).toMatchObject({ value: 0.25, observation: null });
+  });
+
+  it('keeps stale fog over a clear forecast', () => {
+    const visibilityNm = [buildObservation(0.25, 90)];
+    expect(assessWaterway({ observations: { visibilityNm } }).verdict).toBe('nogo');
+  });
+
+  it('ignores a rough station that was already stale at the check', () => {
+    expect(selectWindKt([buildObservation(30, 120), buildObservation(8, 5)], {})).toBe(8);
+  });
+
+  it('ignores the forecast for later hours', () => {
+    const getForecast = (time) => ({ windKt: time > NOW ? 30 : 5 });
+    expect(selectWindKt([buildObservation(8, 90)], getForecast)).toBe(8);
+  });
+
+  it("reads the assessed waterway's own data", () => {
+    const conditions = buildConditions();
+    conditions.waterways[3] = buildConditions({ observed: { windKt: 30 } }).waterways[3];
+    expect(assessCurrent({ conditions, boat: SKIFF, now: NOW }, NEARSHORE).verdict).toBe('nogo');
   });
 
   it('applies the shelter factor to a forecast wave', () => {

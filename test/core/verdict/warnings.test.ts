@@ -90,9 +90,9 @@ describe('the limiting warning', () => {
 
   it('of two equal events is the one that ends last', () => {
     const longerWarning = buildWarning({ expires: parseLocalTime('22:00') });
-    expect(assessWaterway({ warnings: [buildWarning(), longerWarning] }).limitingWarning).toBe(
-      longerWarning,
-    );
+    expect(
+      assessWaterway({ warnings: [buildWarning(), longerWarning, buildWarning()] }).limitingWarning,
+    ).toBe(longerWarning);
   });
 
   it('is never an irrelevant land event', () => {
@@ -114,6 +114,22 @@ describe('listWarnings', () => {
       { event: 'Small Craft Advisory', onset: NOW },
     ]);
     expect(events).toEqual(['Small Craft Advisory', 'Dense Fog Advisory', 'Gale Warning']);
+  });
+
+  it('orders equally severe upcoming warnings by onset', () => {
+    const events = listEvents([
+      { event: 'Gale Watch', onset: parseLocalTime('16:00') },
+      { event: 'Dense Fog Advisory', onset: parseLocalTime('12:00') },
+    ]);
+    expect(events).toEqual(['Dense Fog Advisory', 'Gale Watch']);
+  });
+
+  it('keeps a warning that starts now before a stronger upcoming one', () => {
+    const events = listEvents([
+      { event: 'Dense Fog Advisory', onset: NOW },
+      { event: 'Gale Warning', onset: NOW + 1 },
+    ]);
+    expect(events).toEqual(['Dense Fog Advisory', 'Gale Warning']);
   });
 
   it('omits an ended warning', () => {

@@ -79,8 +79,8 @@ describe('best window', () => {
   });
 
   it('includes the current hour when only its forecast lacks wind', () => {
-    const forecast = (time) => (time < NOW ? { windKt: null } : {});
-    expect(assessNearshore({ forecast }).today.window.start).toBe(NOW);
+    const getForecast = (time) => (time < NOW ? { windKt: null } : {});
+    expect(assessNearshore({ forecast: getForecast }).today.window.start).toBe(NOW);
   });
 
   it('ends before the hour in which a warning starts', () => {
@@ -89,8 +89,10 @@ describe('best window', () => {
   });
 
   it('ends before forecast thunderstorms', () => {
-    const forecast = (time) => ({ thunderPercent: time < parseLocalTime('14:00') ? 0 : 60 });
-    expect(assessNearshore({ forecast }).today.window).toEqual(buildWindow('07:10', '14:00'));
+    const getForecast = (time) => ({ thunderPercent: time < parseLocalTime('14:00') ? 0 : 60 });
+    expect(assessNearshore({ forecast: getForecast }).today.window).toEqual(
+      buildWindow('07:10', '14:00'),
+    );
   });
 
   it('is at best Caution while warnings are unchecked', () => {
