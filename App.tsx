@@ -1,6 +1,6 @@
 import { createApp } from './src/shell/createApp';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
 
 export const App = createApp({ apiUrl });
