@@ -45,10 +45,13 @@ function readPositions(file: Hdf5File, getPointCount: Column): LonLat[][] {
     const south = 89 - Math.floor(bin / 360);
     for (let count = 0; count < getSegmentCount(bin); count++) {
       const firstPoint = getFirstPoint(segments.length);
-      const positions = Array.from({ length: getPointCount(segments.length) }, (_, index) => [
-        west + toDegrees(getLonOffset(firstPoint + index)),
-        south + toDegrees(getLatOffset(firstPoint + index)),
-      ]);
+      const positions = Array.from(
+        { length: getPointCount(segments.length) },
+        (_, index): LonLat => [
+          west + toDegrees(getLonOffset(firstPoint + index)),
+          south + toDegrees(getLatOffset(firstPoint + index)),
+        ],
+      );
       segments.push(positions);
     }
   }

@@ -19,7 +19,8 @@ const MIN_LATITUDE = -60;
 function simplifySegment({ positions }: ShoreSegment): LonLat[] {
   const isDetailed = positions.some(isInDetailedRegion);
   const tolerance = isDetailed ? DETAILED_TOLERANCE_DEGREES : COARSE_TOLERANCE_DEGREES;
-  return simplify(lineString(positions), { tolerance, mutate: true }).geometry.coordinates;
+  return simplify(lineString(positions), { tolerance, mutate: true }).geometry
+    .coordinates as LonLat[];
 }
 
 /** Polygons have no holes: the map style paints each level over the one before it. */
