@@ -37,12 +37,12 @@ export function findLaunchPoint(index: CatalogIndex, launchId: string): LaunchPo
     ...waterway.waveStationIds,
   ]);
   return {
-    ...fields,
     waterways,
     buoyIds: [...new Set(stationIds)],
     marineZone: requireDefined(waterways[0]?.marineZones[0], `marine zone of launch ${launchId}`),
     cameraUrl: camera?.url ?? null,
     cameraName: camera?.name ?? null,
     cameraDistanceMi: camera ? getDistanceMi(launch, camera) : null,
+    ...fields,
   };
 }

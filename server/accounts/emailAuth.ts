@@ -72,13 +72,14 @@ export function signInWithProof(context: ServerContext, proof: EmailProof): Prom
 }
 
 /** Sets the password, revokes every session, link and code, and starts a new session. */
-export function resetPassword(
+export async function resetPassword(
   context: ServerContext,
   proof: EmailProof,
   password: string,
 ): Promise<Session> {
+  const passwordHash = await hashSecret(password);
   return redeemProof(context, proof, 'password_reset', async (transaction, user) => {
-    await updateUser(transaction, user.id, { password_hash: await hashSecret(password) });
+    await updateUser(transaction, user.id, { password_hash: passwordHash });
     await transaction.deleteFrom('sessions').where('user_id', '=', user.id).execute();
     await revokeProofs(transaction, user.id);
     return createSession(transaction, user, context.clock.now());

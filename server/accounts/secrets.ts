@@ -1,9 +1,13 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
+import PQueue from 'p-queue';
 
 const TOKEN_BYTES = 32;
 const CODE_DIGITS = 8;
+
+/** Each hash takes 19 MiB and one of the four threads that DNS lookups and zlib also need. */
+const hashQueue = new PQueue({ concurrency: 2 });
 
 export function generateToken(): string {
   return randomBytes(TOKEN_BYTES).toString('base64url');
@@ -23,7 +27,7 @@ export function hashLookupKey(key: string): Buffer {
  * however a keyboard composes it.
  */
 export function hashSecret(secret: string): Promise<string> {
-  return hash(secret.normalize('NFKC'));
+  return hashQueue.add(() => hash(secret.normalize('NFKC')));
 }
 
 /** Hashes even when `secretHash` is missing, so the response time does not reveal that it is. */
@@ -31,7 +35,7 @@ export async function verifySecret(
   secretHash: string | null | undefined,
   secret: string,
 ): Promise<boolean> {
-  if (secretHash) return verify(secretHash, secret.normalize('NFKC'));
+  if (secretHash) return hashQueue.add(() => verify(secretHash, secret.normalize('NFKC')));
   await hashSecret(secret);
   return false;
 }

@@ -8,7 +8,7 @@ import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
 
 /**
- * Must not exceed an emailed link's lifetime. A stranger who exhausts the `send_email` limit has
+ * Must not exceed an emailed link's lifetime. An attacker who exhausts the `send_email` limit has
  * then sent the owner links that work until the limit resets, so the owner is never locked out.
  */
 const WINDOW_MS = 15 * MINUTE_MS;

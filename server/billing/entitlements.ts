@@ -9,7 +9,7 @@ import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { HttpError } from '../http/httpError';
 
-/** Bridges the end of a period and the check for its renewal, even if the servers are down. */
+/** Keeps access from the end of a period until its renewal check, even if the servers are down. */
 const GRACE_PERIOD_MS = DAY_MS;
 /** Detects a refund within a period. */
 const MAX_CHECK_INTERVAL_MS = DAY_MS;

@@ -11,7 +11,7 @@ import { launchParamsSchema, requireLaunch } from '../launches/requireLaunch';
 const FRAME_TTL_MS = 30 * SECOND_MS;
 const MAX_CACHE_BYTES = 20_000_000;
 
-/** Keyed by camera URL. A null frame records a failure, so an offline camera is not flooded. */
+/** Keyed by camera URL. A null frame caches a failure, which limits retries to one per TTL. */
 type FrameCache = LRUCache<string, { frame: CameraFrame | null }>;
 
 function createFrameCache({ clock, log }: ServerContext): FrameCache {

@@ -27,7 +27,7 @@ export async function fetchFrame(url: string, now: Instant): Promise<CameraFrame
     },
   });
 
-  const contentType = IMAGE_TYPE_PATTERN.exec(String(headers['content-type'] as string))?.[0];
+  const contentType = IMAGE_TYPE_PATTERN.exec(String(headers['content-type']))?.[0];
   if (!contentType || data.length === 0) throw new Error('Response body is not an image');
   if (now - Date.parse(headers['last-modified'] as string) > MAX_FRAME_AGE_MS) {
     throw new Error('Last-Modified is over 24 hours old');

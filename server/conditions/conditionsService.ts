@@ -36,7 +36,7 @@ export interface ConditionsService {
   /** Returns an object that requests for the launch share for up to 30 s. Do not modify it. */
   getConditions(launch: LaunchPoint): Promise<Conditions>;
   loadConditions(launch: LaunchPoint, options?: LoadOptions): Promise<LoadedConditions>;
-  /** Forgets every cached value and provider failure, in this process and in the shared store. */
+  /** Deletes every cached value and provider failure, in this process and in the shared store. */
   clearCache(): Promise<void>;
   /** Aborts the fetches in flight. */
   close(): void;

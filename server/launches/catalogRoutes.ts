@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createGunzip, gzipSync } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 
 import { fastifyEtag } from '@fastify/etag';
 
@@ -27,10 +27,7 @@ function registerDownloadRoute(app: App, catalog: Catalog): void {
       // A national catalog is too large to compress per request for a client that refuses gzip.
       { config, compress: false, schema: { response: { 200: catalogSchema } } },
       (_request, reply) =>
-        sendPrecompressed(reply.headers({ etag, 'cache-control': 'no-cache' }), {
-          getPlain: () => createGunzip().end(gzippedBody),
-          getGzipped: () => gzippedBody,
-        }),
+        sendPrecompressed(reply.headers({ etag, 'cache-control': 'no-cache' }), gzippedBody),
     );
   });
 }

@@ -1,9 +1,10 @@
 import type { FastifyReply } from 'fastify';
+import type * as z from 'zod';
 
 import { createGzipPrefix, finishGzip, type GzipPrefix } from './gzipPrefix';
 import { sendPrecompressed } from './sendPrecompressed';
 import { type Conditions, conditionsSchema } from '../../core/schemas/conditions';
-import { type StatusResponse, statusResponseSchema } from '../../core/schemas/status';
+import type { StatusResponse, StatusResult, statusResultSchema } from '../../core/schemas/status';
 
 const prefixesByConditions = new WeakMap<Conditions, GzipPrefix>();
 
@@ -17,16 +18,17 @@ function getBodyPrefix(conditions: Conditions): GzipPrefix {
   return prefix;
 }
 
+/** Equivalent to `statusResultSchema.encode`, without validating a value that is already typed. */
+function encodeResult(result: StatusResult): z.input<typeof statusResultSchema> {
+  return { ...result, computedAt: new Date(result.computedAt).toISOString() };
+}
+
 /**
  * `conditions` is nine tenths of the body and equal for all users of a launch. Serializing and
  * compressing it would be most of each request's cost, so that happens once per object.
  */
 export function sendStatus(reply: FastifyReply, status: StatusResponse): FastifyReply {
   const prefix = getBodyPrefix(status.conditions);
-  const resultsJson = JSON.stringify(statusResponseSchema.shape.results.encode(status.results));
-  const suffix = `"results":${resultsJson}}`;
-  return sendPrecompressed(reply, {
-    getPlain: () => prefix.text + suffix,
-    getGzipped: () => finishGzip(prefix, suffix),
-  });
+  const suffix = `"results":${JSON.stringify(status.results.map(encodeResult))}}`;
+  return sendPrecompressed(reply, finishGzip(prefix, suffix));
 }

@@ -45,7 +45,7 @@ export interface FeedCacheDependencies {
 }
 
 /** In characters of JSON. Parsed values take about three times as many bytes. */
-const MAX_MEMORY_SIZE = 8_000_000;
+const MAX_MEMORY_SIZES = { live: 5_000_000, reference: 2_000_000 };
 const ENTRY_OVERHEAD_SIZE = 200;
 const MAX_FAILURE_COUNT = 10_000;
 const RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -66,7 +66,11 @@ function coalesceCalls(
 
 /** A read-through cache: process memory, then the shared store, then the provider. */
 export function createFeedCache({ clients, store, clock, log }: FeedCacheDependencies): FeedCache {
-  const entries = new LRUCache<string, CacheEntry<unknown>>({ maxSize: MAX_MEMORY_SIZE });
+  // Separate, so that one large forecast does not evict dozens of small point lookups.
+  const entriesByKind: Record<Feed<unknown>['kind'], LRUCache<string, CacheEntry<unknown>>> = {
+    live: new LRUCache({ maxSize: MAX_MEMORY_SIZES.live }),
+    reference: new LRUCache({ maxSize: MAX_MEMORY_SIZES.reference }),
+  };
   const failures = new LRUCache<string, { message: string; failedAt: Instant }>({
     max: MAX_FAILURE_COUNT,
   });
@@ -79,13 +83,15 @@ export function createFeedCache({ clients, store, clock, log }: FeedCacheDepende
     key: string,
     maxAgeMs: number,
   ): CacheEntry<Value> | undefined {
-    const entry = entries.get(getEntryId(feed, key)) as CacheEntry<Value> | undefined;
+    const entry = entriesByKind[feed.kind].get(getEntryId(feed, key)) as
+      CacheEntry<Value> | undefined;
     return entry && getAgeMs(entry.fetchedAt) < maxAgeMs ? entry : undefined;
   }
 
-  function setEntry(id: string, json: string, fetchedAt: Instant): void {
+  function setEntry(feed: Feed<unknown>, key: string, json: string, fetchedAt: Instant): void {
     const value: unknown = JSON.parse(json);
-    entries.set(id, { value, fetchedAt }, { size: json.length + ENTRY_OVERHEAD_SIZE });
+    const size = json.length + ENTRY_OVERHEAD_SIZE;
+    entriesByKind[feed.kind].set(getEntryId(feed, key), { value, fetchedAt }, { size });
   }
 
   /** Without the store, each server still works from its own memory and the providers. */
@@ -102,21 +108,20 @@ export function createFeedCache({ clients, store, clock, log }: FeedCacheDepende
     const stored = await queryStore(store.readEntry(feed, key));
     if (!stored) return;
     const newerEntry = findEntry(feed, key, getAgeMs(stored.fetchedAt));
-    if (!newerEntry) setEntry(getEntryId(feed, key), stored.json, stored.fetchedAt);
+    if (!newerEntry) setEntry(feed, key, stored.json, stored.fetchedAt);
   });
 
   const loadFromProvider = coalesceCalls(async (feed, key) => {
-    const id = getEntryId(feed, key);
     // The request time, because the answer can be as old as that.
     const fetchedAt = clock.now();
     try {
       const body = await clients[feed.provider].fetchText(feed.buildRequest(key, fetchedAt));
       const previous = findEntry(feed, key, feed.retentionMs)?.value;
       const json = JSON.stringify(feed.parse(body, { key, now: clock.now(), previous }));
-      setEntry(id, json, fetchedAt);
+      setEntry(feed, key, json, fetchedAt);
       await queryStore(store.writeEntry(feed, key, { json, fetchedAt }));
     } catch (error) {
-      failures.set(id, { message: String(error), failedAt: clock.now() });
+      failures.set(getEntryId(feed, key), { message: String(error), failedAt: clock.now() });
       // The key is omitted because it reveals a user's launch.
       log.warn(`Fetch from the ${feed.name} feed failed: ${String(error)}`);
     }

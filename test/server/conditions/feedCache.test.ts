@@ -92,7 +92,7 @@ describe('sharing', () => {
     expect(getSkiffVerdicts(await harness.getConditions())).toEqual(['go']);
   });
 
-  test('`clearCache` forgets values and failures', async () => {
+  test('`clearCache` deletes values and failures', async () => {
     const harness = await startCalmHarness({ '/alerts': 429 });
     await harness.getConditions();
     const requestCount = harness.listRequests('/').length;
