@@ -9,6 +9,9 @@ import { ROOT_DIRECTORY } from './directories';
 import { requireDefined } from '../core/requireDefined';
 import rootPackage from '../package.json';
 
+/** A heap limit makes V8 collect earlier. Without it, the heap grows to four times its live size. */
+export const SERVER_HEAP_FLAGS = ['--max-old-space-size=512'];
+
 function getPackageName(importPath: string): string {
   return importPath.split('/', importPath.startsWith('@') ? 2 : 1).join('/');
 }
@@ -45,8 +48,7 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     version: rootPackage.version,
     private: true,
     engines: rootPackage.engines,
-    // The heap limit makes V8 collect earlier. Without it, the heap grows to four times its live size.
-    scripts: { start: 'node --enable-source-maps --max-old-space-size=512 main.js' },
+    scripts: { start: `node --enable-source-maps ${SERVER_HEAP_FLAGS.join(' ')} main.js` },
     dependencies: collectDependencies(metafile),
     overrides: rootPackage.overrides,
   };
