@@ -30,8 +30,9 @@ const FONT_TIMEOUT_MS = 2000;
 
 /** Loads what the first screen needs from the device. Rejects when storage is unreadable. */
 export async function restoreState(): Promise<void> {
+  const fontLoading = loadFonts();
   const hydration = Promise.all(PERSISTED_STORES.map((store) => store.hydrate()));
-  await Promise.all([pTimeout(hydration, { milliseconds: STORAGE_TIMEOUT_MS }), loadFonts()]);
+  await Promise.all([pTimeout(hydration, { milliseconds: STORAGE_TIMEOUT_MS }), fontLoading]);
   clearOrphanedUserData();
   // The first render must see the cache's present age, not its age when the app last ran.
   updateClock();

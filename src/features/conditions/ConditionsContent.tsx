@@ -18,6 +18,7 @@ import { translate } from '../../i18n/translate';
 import { SPACING } from '../../theme/tokens';
 import { useWidthClass } from '../../theme/useWidthClass';
 import { Card } from '../../ui/Card';
+import { Deferred } from '../../ui/Deferred';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
 import { Notice } from '../../ui/Notice';
@@ -55,7 +56,6 @@ const Sections = memo(function Sections({
   ActionsComponent,
 }: SectionsProps): ReactElement {
   const hasTwoColumns = useWidthClass() === 'expanded';
-  const homeWaterway = boatReport?.report.waterways[0];
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   return (
     <View style={hasTwoColumns ? styles.columns : styles.stack}>
@@ -67,22 +67,9 @@ const Sections = memo(function Sections({
         )}
       </View>
       <View style={columnStyle}>
-        {homeWaterway && (
-          <>
-            <SectionHeading title={translate('conditions.window.title')} />
-            <Card>
-              <BestWindow
-                report={homeWaterway}
-                timeFormat={getTimeFormat(snapshot)}
-                testID="today.window"
-              />
-            </Card>
-          </>
-        )}
-        <SectionHeading title={translate('conditions.tide.title')} />
-        <TideCard snapshot={snapshot} />
-        <SectionHeading title={translate('conditions.warnings.title')} />
-        <WarningList snapshot={snapshot} />
+        <Deferred>
+          <DayDetails snapshot={snapshot} boatReport={boatReport} />
+        </Deferred>
       </View>
     </View>
   );
@@ -95,8 +82,37 @@ function Verdicts({ request, report, ActionsComponent }: BoatReport & ActionsPro
       {report.coldWaterAdvice !== null && (
         <Notice icon="lifebuoy" message={report.coldWaterAdvice} testID="today.coldWater" />
       )}
-      <WaterwayList request={request} report={report} />
-      <ActionsComponent request={request} report={report} />
+      <Deferred>
+        <WaterwayList request={request} report={report} />
+        <ActionsComponent request={request} report={report} />
+      </Deferred>
+    </>
+  );
+}
+
+function DayDetails({
+  snapshot,
+  boatReport,
+}: Omit<SectionsProps, keyof ActionsProps>): ReactElement {
+  const homeWaterway = boatReport?.report.waterways[0];
+  return (
+    <>
+      {homeWaterway && (
+        <>
+          <SectionHeading title={translate('conditions.window.title')} />
+          <Card>
+            <BestWindow
+              report={homeWaterway}
+              timeFormat={getTimeFormat(snapshot)}
+              testID="today.window"
+            />
+          </Card>
+        </>
+      )}
+      <SectionHeading title={translate('conditions.tide.title')} />
+      <TideCard snapshot={snapshot} />
+      <SectionHeading title={translate('conditions.warnings.title')} />
+      <WarningList snapshot={snapshot} />
     </>
   );
 }

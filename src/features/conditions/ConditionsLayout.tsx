@@ -7,6 +7,7 @@ import type { LaunchConditions } from '../../hooks/useLaunchConditions';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { useWidthClass } from '../../theme/useWidthClass';
+import { Deferred } from '../../ui/Deferred';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
 
@@ -59,11 +60,13 @@ export function ConditionsLayout({
       {isStale && <StaleLabel snapshot={snapshot} />}
       {children}
       {snapshot && (
-        <RefreshFooter
-          snapshot={snapshot}
-          isRefreshing={isUserRefreshing}
-          onRefresh={handleRefresh}
-        />
+        <Deferred>
+          <RefreshFooter
+            snapshot={snapshot}
+            isRefreshing={isUserRefreshing}
+            onRefresh={handleRefresh}
+          />
+        </Deferred>
       )}
     </Screen>
   );
