@@ -30,7 +30,7 @@ const bodySchema = z.object({
   ),
 });
 
-export function parseZoneIds(body: string, now: Instant): string[] {
+function parseZoneIds(body: string, now: Instant): string[] {
   const zoneIds = parseJsonBody(body, bodySchema)
     .features.filter(({ properties }) => (properties.expirationDate ?? Infinity) > now)
     .map(({ properties }) => properties.id);
