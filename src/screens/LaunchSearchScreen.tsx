@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LaunchKind } from '../../core/schemas/launch';
@@ -15,9 +15,10 @@ import { Screen } from '../ui/Screen';
 export function LaunchSearchScreen({ route }: RootScreenProps<'LaunchSearch'>): ReactElement {
   const goBack = useGoBack();
   const catalogIndex = useCatalog();
+  // Never defer `query`: FlashList mutates its layouts during render and throws after an
+  // interrupted one.
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<LaunchKind>();
-  const deferredQuery = useDeferredValue(query.trim());
 
   return (
     <Screen
@@ -36,7 +37,7 @@ export function LaunchSearchScreen({ route }: RootScreenProps<'LaunchSearch'>): 
       {catalogIndex ? (
         <SearchList
           catalogIndex={catalogIndex}
-          query={deferredQuery}
+          query={query.trim()}
           kind={kind}
           isOnboarding={route.params?.isOnboarding ?? false}
           onClearKind={() => setKind(undefined)}

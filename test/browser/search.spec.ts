@@ -14,6 +14,18 @@ test('Check 2: searching 32080 lists ramps and marinas, each labelled with its k
   }
 });
 
+test('survives fast typing that keeps resizing the list', async ({ page, signIn }) => {
+  await signIn({ path: '/search' });
+  const input = page.getByTestId('search.input');
+
+  for (let delay = 0; delay < 15; delay += 1) {
+    await input.clear();
+    await input.pressSequentially('32080', { delay });
+  }
+
+  await expect(page.getByTestId('search.result.fl-vilano-ramp')).toBeVisible();
+});
+
 test('saves and opens a tapped result', async ({ page, signIn }) => {
   const { client } = await signIn({ path: '/search' });
   await page.getByTestId('search.input').fill('truxton park');
